@@ -1,0 +1,104 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system"
+
+import type { FilePath, FileSystem } from "@/services/file-system"
+import { StorageFullError } from "@/services/storage-full-error"
+
+/** iOS reports a full disk in localized text, so a failed write is judged by the free space. */
+const FULL_DISK_THRESHOLD_BYTES = 20_000_000
+
+function getUri(path: FilePath): string {
+  const [rootName, ...segments] = path.split("/")
+  return Paths.join(rootName === "documents" ? Paths.document : Paths.cache, ...segments)
+}
+
+function prepareDestination(path: FilePath): File {
+  const file = new File(getUri(path))
+  file.parentDirectory.create({ intermediates: true, idempotent: true })
+  return file
+}
+
+function translateWriteError(error: unknown, path: FilePath): unknown {
+  const availableBytes = Paths.availableDiskSpace ?? Infinity
+  if (String(error).includes("ENOSPC") || availableBytes < FULL_DISK_THRESHOLD_BYTES) {
+    const message = `Writing path=${path} failed with availableBytes=${availableBytes}`
+    return new StorageFullError(message, { cause: error })
+  }
+  return error
+}
+
+function runWrite<Result>(path: FilePath, write: () => Result): Result {
+  try {
+    return write()
+  } catch (error) {
+    throw translateWriteError(error, path)
+  }
+}
+
+async function transferFile(
+  method: "copy" | "move",
+  sourceUri: string,
+  path: FilePath,
+): Promise<void> {
+  try {
+    await new File(sourceUri)[method](prepareDestination(path), { overwrite: true })
+  } catch (error) {
+    throw translateWriteError(error, path)
+  }
+}
+
+export const fileSystem: FileSystem = {
+  getUri,
+
+  getAvailableBytes: () => Paths.availableDiskSpace ?? null,
+
+  getByteLength: (path) => {
+    const file = new File(getUri(path))
+    return file.exists ? file.size : null
+  },
+
+  listFileNames: (directoryPath) => {
+    const directory = new Directory(getUri(directoryPath))
+    const entries = directory.exists ? directory.list() : []
+    return entries.filter((entry) => entry instanceof File).map((file) => file.name)
+  },
+
+  copyFromUri: (sourceUri, path) => transferFile("copy", sourceUri, path),
+
+  moveFromUri: (sourceUri, path) => transferFile("move", sourceUri, path),
+
+  deleteFile: (path) => {
+    const file = new File(getUri(path))
+    if (file.exists) {
+      file.delete()
+    }
+  },
+
+  readBase64: (path) => new File(getUri(path)).base64(),
+
+  writeBase64: (path, base64) =>
+    runWrite(path, () => prepareDestination(path).write(base64, { encoding: "base64" })),
+
+  openReader: (path) => {
+    const handle = new File(getUri(path)).open(FileMode.ReadOnly)
+    return {
+      seek: (offset) => {
+        handle.offset = offset
+      },
+      read: (maxByteLength) => handle.readBytes(maxByteLength),
+      close: () => handle.close(),
+    }
+  },
+
+  // A handle, because appending with File.write raises an uncatchable exception on a full iOS disk.
+  openWriter: (path) => {
+    const handle = runWrite(path, () => {
+      const file = prepareDestination(path)
+      file.create({ overwrite: true })
+      return file.open(FileMode.WriteOnly)
+    })
+    return {
+      write: (bytes) => runWrite(path, () => handle.writeBytes(bytes)),
+      close: () => handle.close(),
+    }
+  },
+}
