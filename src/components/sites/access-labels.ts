@@ -1,0 +1,12 @@
+import type { AccessType, Site } from "@/domain/site"
+
+const ACCESS_LABELS: Record<AccessType, string> = {
+  tours: "Tours",
+  public: "Public building",
+  overnight: "Overnight stays",
+  exterior: "Exterior only",
+}
+
+export function getAccessLabel(site: Site): string {
+  return site.isCustom ? "Added by you" : ACCESS_LABELS[site.accessType]
+}
