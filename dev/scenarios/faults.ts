@@ -1,0 +1,24 @@
+import type { Scenario } from "@dev/scenarios/scenario"
+
+export const FAULT_SCENARIOS: Record<string, Scenario> = {
+  "storage-full": (services) => ({
+    ...services,
+    fileSystem: { ...services.fileSystem, getAvailableBytes: () => 0 },
+    openDatabase: async () => ({
+      ...(await services.openDatabase()),
+      runStatement: () => Promise.reject(new Error("database or disk is full")),
+    }),
+  }),
+  "startup-error": (services) => ({
+    ...services,
+    openDatabase: () => Promise.reject(new Error("unable to open database file")),
+  }),
+  "camera-denied": (services) => ({
+    ...services,
+    photoPicker: { ...services.photoPicker, takePhoto: async () => ({ status: "denied" }) },
+  }),
+  "photos-denied": (services) => ({
+    ...services,
+    photoLibrary: { saveImage: async () => ({ status: "denied" }) },
+  }),
+}
