@@ -34,7 +34,11 @@ export function ConfirmDialog({
             alwaysBounceVertical={false}
             contentContainerClassName="grow justify-center px-6 py-16"
           >
-            <AlertDialog.Content aria-label={title} className="rounded-3xl bg-elevated p-5">
+            <AlertDialog.Content
+              aria-modal
+              aria-label={title}
+              className="rounded-3xl bg-elevated p-5"
+            >
               <AlertDialog.Title asChild>
                 <Text variant="heading">{title}</Text>
               </AlertDialog.Title>
