@@ -1,5 +1,7 @@
+import { type CalendarDate, toCalendarDate } from "@/domain/calendar-date"
 import type { Completion, Progress } from "@/domain/progress"
 import { type Site, SITE_STYLES, type SiteStyle } from "@/domain/site"
+import { compareStrings } from "@/domain/text"
 
 export interface Badge {
   id: string
@@ -16,14 +18,59 @@ export interface EarnedBadge {
   earnedAt: string
 }
 
-export interface BadgeProgress {
+interface BadgeProgress {
   count: number
   targetCount: number
   /** Empty unless the badge requires a whole set. */
   remainingSites: Site[]
 }
 
-export function getBadgeProgress(badge: Badge, progress: Progress): BadgeProgress {
+export interface BadgeStatus extends BadgeProgress {
+  badge: Badge
+  /** The day of the award in the current time zone. Undefined while the badge is locked. */
+  earnedDate: CalendarDate | undefined
+}
+
+export function getBadgeStatus(
+  badge: Badge,
+  progress: Progress,
+  earnedBadges: EarnedBadge[],
+): BadgeStatus {
+  const award = earnedBadges.find((earned) => earned.badgeId === badge.id)
+  const earnedDate = award && toCalendarDate(new Date(award.earnedAt))
+  return { badge, earnedDate, ...getBadgeProgress(badge, progress) }
+}
+
+export function isBadgeEarned(
+  status: BadgeStatus,
+): status is BadgeStatus & { earnedDate: CalendarDate } {
+  return status.earnedDate !== undefined
+}
+
+/** Earned badges, newest first, then locked ones, the closest to completion first. */
+export function sortBadgeStatuses(statuses: BadgeStatus[]): BadgeStatus[] {
+  const earnedStatuses = statuses
+    .filter(isBadgeEarned)
+    .sort((left, right) => compareStrings(right.earnedDate, left.earnedDate))
+  const lockedStatuses = statuses
+    .filter((status) => !isBadgeEarned(status))
+    .sort((left, right) => right.count / right.targetCount - left.count / left.targetCount)
+  return [...earnedStatuses, ...lockedStatuses]
+}
+
+/** Returns the badges whose rule `progress` meets and that are not in `earnedBadges`. */
+export function findNewBadges(
+  badges: Badge[],
+  progress: Progress,
+  earnedBadges: EarnedBadge[],
+): Badge[] {
+  return badges.filter((badge) => {
+    const { count, targetCount } = getBadgeProgress(badge, progress)
+    return count >= targetCount && !earnedBadges.some((earned) => earned.badgeId === badge.id)
+  })
+}
+
+function getBadgeProgress(badge: Badge, progress: Progress): BadgeProgress {
   switch (badge.rule) {
     case "sites":
       return getCountProgress(badge, progress.overall.visitedCount)
@@ -38,18 +85,6 @@ export function getBadgeProgress(badge: Badge, progress: Progress): BadgeProgres
     default:
       return getSetProgress(progress.styles[badge.rule])
   }
-}
-
-/** Returns the badges whose rule `progress` meets and that are not in `earnedBadges`. */
-export function findNewBadges(
-  badges: Badge[],
-  progress: Progress,
-  earnedBadges: EarnedBadge[],
-): Badge[] {
-  return badges.filter((badge) => {
-    const { count, targetCount } = getBadgeProgress(badge, progress)
-    return count >= targetCount && !earnedBadges.some((earned) => earned.badgeId === badge.id)
-  })
 }
 
 function countVisitedStyles(progress: Progress): number {

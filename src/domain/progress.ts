@@ -1,5 +1,5 @@
 import type { Site, SiteStyle } from "@/domain/site"
-import type { StateCode } from "@/domain/us-states"
+import { STATE_CODES, STATE_NAMES, type StateCode } from "@/domain/us-states"
 import { getVisitedSiteIds, type Visit } from "@/domain/visit"
 
 export interface Completion {
@@ -43,4 +43,16 @@ export function getProgress(sites: Site[], visits: Visit[]): Progress {
     visitedStateCodes: new Set(visitedStateCodes),
     observationCount: visits.reduce((sum, visit) => sum + visit.featureIds.length, 0),
   }
+}
+
+/** "3 of 19 visited" */
+export function formatCompletion({ visitedCount, totalCount }: Completion): string {
+  return `${visitedCount} of ${totalCount} visited`
+}
+
+/** "Illinois, Ohio, Wisconsin" */
+export function formatStateNames(stateCodes: Set<StateCode>): string {
+  return STATE_CODES.filter((stateCode) => stateCodes.has(stateCode))
+    .map((stateCode) => STATE_NAMES[stateCode])
+    .join(", ")
 }

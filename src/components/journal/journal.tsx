@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from "react"
+import { ScrollView, View } from "react-native"
+
+import { JournalList } from "@/components/journal/journal-list"
+import { FindSiteButton } from "@/components/progress/find-site-button"
+import { Button } from "@/components/ui/button"
+import { EmptyState } from "@/components/ui/empty-state"
+import { SearchField } from "@/components/ui/search-field"
+import type { JournalEntry } from "@/domain/journal"
+import { useJournalEntries, useJournalSearch } from "@/hooks/use-journal"
+
+function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactElement {
+  const [query, setQuery] = useState("")
+  const matchingEntries = useJournalSearch(entries, query)
+
+  return (
+    <>
+      <View className="px-4 py-1">
+        <SearchField
+          label="Search journal"
+          placeholder="Notes or site name"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {matchingEntries.length > 0 ? (
+        <JournalList entries={matchingEntries} query={query} />
+      ) : (
+        <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+          <EmptyState
+            drawing="no-results"
+            title="No visits match"
+            message="Try a site’s name or a word from your notes."
+          >
+            <Button label="Show all visits" onPress={() => setQuery("")} />
+          </EmptyState>
+        </ScrollView>
+      )}
+    </>
+  )
+}
+
+export function Journal(): ReactElement {
+  const entries = useJournalEntries()
+
+  if (entries.length > 0) {
+    return <SearchableJournal entries={entries} />
+  }
+  return (
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState
+        drawing="no-visits"
+        title="Your journal starts here"
+        message="Open a site you’ve been to and tap Log visit. Your photos and notes gather here."
+      >
+        <FindSiteButton />
+      </EmptyState>
+    </ScrollView>
+  )
+}

@@ -1,0 +1,15 @@
+import { type BadgeStatus, isBadgeEarned } from "@/domain/badges"
+import { formatLongDate } from "@/domain/calendar-date"
+
+/** "7 of 10" */
+export function formatBadgeCount({ count, targetCount }: BadgeStatus): string {
+  return `${count} of ${targetCount}`
+}
+
+/** Read by screen readers. */
+export function getBadgeLabel(status: BadgeStatus): string {
+  const { title } = status.badge
+  return isBadgeEarned(status)
+    ? `${title}, earned ${formatLongDate(status.earnedDate)}`
+    : `${title}, locked, ${formatBadgeCount(status)}`
+}

@@ -1,0 +1,19 @@
+import { BADGES } from "@/catalog/badges"
+import { type BadgeStatus, getBadgeStatus, sortBadgeStatuses } from "@/domain/badges"
+import { useProgress } from "@/hooks/use-progress"
+import { useUserData } from "@/hooks/use-stores"
+
+/** Returns every badge, in the order of `sortBadgeStatuses`. */
+export function useBadgeStatuses(): BadgeStatus[] {
+  const progress = useProgress()
+  const earnedBadges = useUserData((state) => state.earnedBadges)
+  return sortBadgeStatuses(BADGES.map((badge) => getBadgeStatus(badge, progress, earnedBadges)))
+}
+
+export function useBadgeStatus(badgeId: string): BadgeStatus {
+  const status = useBadgeStatuses().find(({ badge }) => badge.id === badgeId)
+  if (!status) {
+    throw new Error(`badgeId=${badgeId} is not in the catalog`)
+  }
+  return status
+}
