@@ -2,8 +2,8 @@ import type { AccessType, Site } from "@/domain/site"
 
 const ACCESS_LABELS: Record<AccessType, string> = {
   tours: "Tours",
-  public: "Public building",
-  overnight: "Overnight stays",
+  public: "Public",
+  overnight: "Overnight",
   exterior: "Exterior only",
 }
 

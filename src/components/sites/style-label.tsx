@@ -16,7 +16,7 @@ interface StyleLabelProps {
 export function StyleLabel({ style, detail }: StyleLabelProps): ReactElement {
   const color = useThemeColor(style)
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row items-baseline gap-1.5">
       <StyleShape style={style} />
       <Text variant="secondary" className="shrink">
         <Text className="text-sm font-medium" style={{ color }}>

@@ -1,10 +1,11 @@
 import X from "lucide-react-native/icons/x"
 import { type ReactElement, useEffect } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { Icon, type IconGlyph } from "@/components/ui/icon"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
+import { TextButton } from "@/components/ui/text-button"
 import { announceMessage } from "@/lib/accessibility"
 import { mergeClasses } from "@/lib/class-names"
 
@@ -35,15 +36,7 @@ export function Banner({ icon, message, action, onDismiss, className }: BannerPr
         <Text role="alert" className={mergeClasses("pt-3.5 text-sm", !action && "pb-3.5")}>
           {message}
         </Text>
-        {action && (
-          <Pressable
-            role="button"
-            className="-mt-2 min-h-12 justify-center self-start py-3.5 active:opacity-60"
-            onPress={action.onPress}
-          >
-            <Text className="text-sm font-semibold text-accent">{action.label}</Text>
-          </Pressable>
-        )}
+        {action && <TextButton className="-mt-2" {...action} />}
       </View>
       {onDismiss && <IconButton label="Dismiss" icon={X} variant="subtle" onPress={onDismiss} />}
     </View>

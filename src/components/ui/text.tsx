@@ -20,8 +20,18 @@ const getTextClasses = cva("text-foreground", {
   defaultVariants: { variant: "body" },
 })
 
+/** Large titles grow less than body text, as the system's own do, so that long words still fit. */
+const MAX_TITLE_SCALE = 1.5
+
 type TextProps = NativeTextProps & VariantProps<typeof getTextClasses>
 
 export function Text({ variant, className, ...props }: TextProps): ReactElement {
-  return <NativeText className={mergeClasses(getTextClasses({ variant }), className)} {...props} />
+  const isLargeTitle = variant === "display" || variant === "heading"
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isLargeTitle ? MAX_TITLE_SCALE : undefined}
+      className={mergeClasses(getTextClasses({ variant }), className)}
+      {...props}
+    />
+  )
 }

@@ -4,11 +4,11 @@ import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message"
 
-import { Button } from "@/components/ui/button"
 import { CheckMark } from "@/components/ui/check-mark"
 import { Icon } from "@/components/ui/icon"
 import { Image } from "@/components/ui/image"
 import { Text } from "@/components/ui/text"
+import { TextButton } from "@/components/ui/text-button"
 import type { ToastContent } from "@/lib/toast"
 
 const TOP_MARGIN = 8
@@ -38,13 +38,15 @@ function ToastCard({ props: content, isVisible }: ToastConfigParams<ToastContent
     <View aria-hidden={!isVisible} className="max-w-full px-4">
       <View className="flex-row items-center gap-3 rounded-2xl border border-border bg-elevated px-4 py-3 shadow-lg">
         <ToastGraphic {...content} />
-        <View accessible role="alert" className="shrink">
-          <Text className="font-semibold">{content.title}</Text>
-          {content.message !== undefined && <Text variant="secondary">{content.message}</Text>}
+        <View className="shrink">
+          <View accessible role="alert">
+            <Text className="font-semibold">{content.title}</Text>
+            {content.message !== undefined && <Text variant="secondary">{content.message}</Text>}
+          </View>
+          {content.action && (
+            <TextButton className="-mt-2 -mb-3" disabled={!isVisible} {...content.action} />
+          )}
         </View>
-        {content.action && (
-          <Button variant="secondary" size="compact" disabled={!isVisible} {...content.action} />
-        )}
       </View>
     </View>
   )
