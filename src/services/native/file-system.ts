@@ -3,12 +3,20 @@ import { Directory, File, FileMode, Paths } from "expo-file-system"
 import type { FilePath, FileSystem } from "@/services/file-system"
 import { StorageFullError } from "@/services/storage-full-error"
 
+/** Android's text for ENOSPC. A failed write through a file handle omits the code itself. */
+const FULL_DISK_MESSAGE = "No space left on device"
 /** iOS reports a full disk in localized text, so a failed write is judged by the free space. */
 const FULL_DISK_THRESHOLD_BYTES = 20_000_000
 
+// Both end with a slash.
+const DOCUMENTS_URI = Paths.document.uri
+const CACHE_URI = Paths.cache.uri
+
+// Every photo calls this as it renders, and Paths.join would parse the URL in JavaScript each time.
 function getUri(path: FilePath): string {
   const [rootName, ...segments] = path.split("/")
-  return Paths.join(rootName === "documents" ? Paths.document : Paths.cache, ...segments)
+  const rootUri = rootName === "documents" ? DOCUMENTS_URI : CACHE_URI
+  return rootUri + segments.map(encodeURIComponent).join("/")
 }
 
 function prepareDestination(path: FilePath): File {
@@ -19,7 +27,7 @@ function prepareDestination(path: FilePath): File {
 
 function translateWriteError(error: unknown, path: FilePath): unknown {
   const availableBytes = Paths.availableDiskSpace ?? Infinity
-  if (String(error).includes("ENOSPC") || availableBytes < FULL_DISK_THRESHOLD_BYTES) {
+  if (String(error).includes(FULL_DISK_MESSAGE) || availableBytes < FULL_DISK_THRESHOLD_BYTES) {
     const message = `Writing path=${path} failed with availableBytes=${availableBytes}`
     return new StorageFullError(message, { cause: error })
   }
@@ -56,10 +64,13 @@ export const fileSystem: FileSystem = {
     return file.exists ? file.size : null
   },
 
+  // Directory.list() parses two URLs for each name, which takes seconds for thousands of photos.
   listFileNames: (directoryPath) => {
-    const directory = new Directory(getUri(directoryPath))
-    const entries = directory.exists ? directory.list() : []
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name)
+    const directoryUri = getUri(directoryPath)
+    const entryNames = new Directory(directoryUri).info().files ?? []
+    return entryNames.filter(
+      (name) => !Paths.info(directoryUri, encodeURIComponent(name)).isDirectory,
+    )
   },
 
   copyFromUri: (sourceUri, path) => transferFile("copy", sourceUri, path),
