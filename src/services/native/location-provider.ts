@@ -20,10 +20,21 @@ function toCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { latitude: coords.latitude, longitude: coords.longitude }
 }
 
-export const locationProvider: LocationProvider = {
-  getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+async function getPermission(): Promise<LocationPermission> {
+  return toPermission(await Location.getForegroundPermissionsAsync())
+}
 
-  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+export const locationProvider: LocationProvider = {
+  getPermission,
+
+  requestPermission: async () => {
+    const permission = await getPermission()
+    // After an approximate grant, another request makes Android ask for precise access again.
+    if (permission.status === "granted") {
+      return permission
+    }
+    return toPermission(await Location.requestForegroundPermissionsAsync())
+  },
 
   areServicesEnabled: () => Location.hasServicesEnabledAsync(),
 

@@ -9,6 +9,10 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   exif: true,
 }
 
+function isPermissionError(error: unknown): boolean {
+  return error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS"
+}
+
 function toPickResult(assets: ImagePicker.ImagePickerAsset[] | null): PickResult {
   const photos = assets?.map(({ uri, exif }) => ({ uri, exifDateTime: exif?.DateTimeOriginal }))
   return { status: "picked", photos: photos ?? [] }
@@ -31,8 +35,16 @@ export const photoPicker: PhotoPicker = {
     if (!granted) {
       return { status: "denied" }
     }
-    const { assets } = await ImagePicker.launchCameraAsync(PICKER_OPTIONS)
-    return toPickResult(assets)
+    try {
+      const { assets } = await ImagePicker.launchCameraAsync(PICKER_OPTIONS)
+      return toPickResult(assets)
+    } catch (error) {
+      // Android 9 and older also ask for storage access here, and reject if it is refused.
+      if (isPermissionError(error)) {
+        return { status: "denied" }
+      }
+      throw error
+    }
   },
 
   getPendingResult: async () => {
