@@ -4,7 +4,8 @@ import { startOfDay } from "date-fns/startOfDay"
 import type { ReactElement } from "react"
 import { Platform, Pressable, View } from "react-native"
 
-import { toCalendarDate, toLocalNoon } from "@/domain/calendar-date"
+import { formatLongDate, toCalendarDate, toLocalNoon } from "@/domain/calendar-date"
+import { useThemeColor } from "@/lib/theme"
 import type { DatePickerProps } from "@/services/date-picker"
 
 const CONTAINER_CLASS_NAME = "min-h-14 flex-1 items-end justify-center"
@@ -18,6 +19,7 @@ export function DatePicker({
   onError,
   children,
 }: DatePickerProps): ReactElement {
+  const accentColor = useThemeColor("accent")
   const pickerOptions = {
     value: toLocalNoon(value),
     // Given only a maximum, Android clamps the selection to 1970 or later.
@@ -33,6 +35,7 @@ export function DatePicker({
           {...pickerOptions}
           mode="date"
           display="compact"
+          accentColor={accentColor}
           accessibilityLabel={label}
         />
       </View>
@@ -41,6 +44,7 @@ export function DatePicker({
   return (
     <Pressable
       role="button"
+      aria-label={`${label}: ${formatLongDate(value)}`}
       accessibilityHint="Opens a calendar"
       className={`${CONTAINER_CLASS_NAME} active:opacity-60`}
       onPress={() => DateTimePickerAndroid.open({ ...pickerOptions, mode: "date", onError })}
