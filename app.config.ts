@@ -1,12 +1,44 @@
 import type { ExpoConfig } from "expo/config"
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+} from "expo/config-plugins"
 
 import { version } from "./package.json"
 
 const APPLICATION_ID = "app.clerestory.guide"
 
+/** The values of --color-accent in global.css. */
+const ACCENT_COLORS = { light: "#9e3b26", dark: "#e8836a" }
+
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY
 
 const PHOTOS_PERMISSION = "Clerestory adds the photos you choose to your visits."
+
+/** Colors Android's date dialog and text selection handles, which are teal by default. */
+function withAndroidAccentColor(baseConfig: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig
+  const name = "colorAccent"
+  const lightConfig = withAndroidColors(baseConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: ACCENT_COLORS.light }),
+  }))
+  const darkConfig = withAndroidColorsNight(lightConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: ACCENT_COLORS.dark }),
+  }))
+  return withAndroidStyles(darkConfig, (mod) => ({
+    ...mod,
+    modResults: Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name,
+      value: `@color/${name}`,
+    }),
+  }))
+}
 
 const config: ExpoConfig = {
   name: "Clerestory",
@@ -17,6 +49,7 @@ const config: ExpoConfig = {
   platforms: ["ios", "android", "web"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  primaryColor: ACCENT_COLORS.light,
   icon: "./assets/images/app/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -30,14 +63,17 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/images/app/adaptive-foreground.png",
       monochromeImage: "./assets/images/app/adaptive-monochrome.png",
-      backgroundColor: "#9e3b26",
+      backgroundColor: ACCENT_COLORS.light,
     },
+    // Expo's template and libraries declare these, and no feature of the app needs them.
     blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.READ_MEDIA_AUDIO",
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_MEDIA_VIDEO",
       "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
     ],
   },
   plugins: [
@@ -83,4 +119,4 @@ const config: ExpoConfig = {
   extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
 }
 
-export default config
+export default withAndroidAccentColor(config)
