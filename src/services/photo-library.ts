@@ -1,4 +1,8 @@
+export interface SaveImageResult {
+  status: "saved" | "denied"
+}
+
 export interface PhotoLibrary {
-  /** Asks for add-only permission where the platform requires it. */
-  saveImage: (fileUri: string) => Promise<{ status: "saved" | "denied" }>
+  /** Copies the file, after asking for add-only permission where the platform requires it. */
+  saveImage: (fileUri: string) => Promise<SaveImageResult>
 }

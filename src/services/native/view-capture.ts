@@ -9,7 +9,8 @@ export const viewCapture: ViewCapture = {
     const pixelsPerUnit = Platform.OS === "ios" ? PixelRatio.get() : 1
     const location = await captureRef(view, {
       format: "jpg",
-      quality: 0.95,
+      // Full quality, because every capture is encoded again.
+      quality: 1,
       width: pixelSize.width / pixelsPerUnit,
       height: pixelSize.height / pixelsPerUnit,
     })

@@ -1,0 +1,70 @@
+import { formatLongDate } from "@/domain/calendar-date"
+import type { ImageSize } from "@/domain/photo"
+import type { Progress } from "@/domain/progress"
+import { normalizeText } from "@/domain/search-text"
+import { formatCityAndState, type Site, type SiteStyle } from "@/domain/site"
+import { formatCount, takeCharacters } from "@/domain/text"
+import type { Visit } from "@/domain/visit"
+
+/** In pixels. */
+export const CARD_SIZE: ImageSize = { width: 1080, height: 1350 }
+
+const EXCERPT_CHARACTERS = 140
+const MAX_SLUG_LENGTH = 48
+
+export type CardLayout = "art-glass" | "poster"
+
+export interface VisitCardContent {
+  siteName: string
+  style: SiteStyle
+  location: string
+  date: string
+  rating: number
+  /** Empty for a card without notes. */
+  excerpt: string
+}
+
+export function getVisitCardContent(visit: Visit, site: Site): VisitCardContent {
+  return {
+    siteName: site.name,
+    style: site.style,
+    location: formatCityAndState(site),
+    date: formatLongDate(visit.visitDate),
+    rating: visit.rating,
+    excerpt: getNotesExcerpt(visit.notes),
+  }
+}
+
+/** Returns the start of `notes` as one paragraph, with an ellipsis if it was truncated. */
+export function getNotesExcerpt(notes: string): string {
+  const paragraph = notes.trim().replace(/\s+/g, " ")
+  const excerpt = takeCharacters(paragraph, EXCERPT_CHARACTERS)
+  return excerpt === paragraph ? excerpt : `${excerpt.replace(/[ .,;:…]+$/, "")}…`
+}
+
+/** Returns null if a capture already has the size of a card. */
+export function getCardResize({ width, height }: ImageSize): ImageSize | null {
+  return width === CARD_SIZE.width && height === CARD_SIZE.height ? null : CARD_SIZE
+}
+
+/** Keeps only the ASCII letters and digits of `title`, which may be a user's text. */
+export function createCardFileName(title: string, uniqueSuffix: string): string {
+  const words =
+    normalizeText(title)
+      .slice(0, MAX_SLUG_LENGTH)
+      .match(/[a-z0-9]+/g) ?? []
+  return `${["clerestory", ...words, uniqueSuffix].join("-")}.jpg`
+}
+
+/** Returns the line below the collection card's "n / total". */
+export function getCollectionCaption({ overall, visitedStateCodes }: Progress): string {
+  if (overall.visitedCount === 0) {
+    return "Every one still ahead of me"
+  }
+  if (overall.visitedCount === overall.totalCount) {
+    return "I’ve seen every one"
+  }
+  return visitedStateCodes.size === 0
+    ? "sites visited"
+    : `sites visited, in ${formatCount(visitedStateCodes.size, "state")}`
+}
