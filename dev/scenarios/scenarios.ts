@@ -1,4 +1,5 @@
 import type { Services } from "@/services/services"
+import { seedEdgeCases } from "@dev/scenarios/edge-cases"
 import { FAULT_SCENARIOS } from "@dev/scenarios/faults"
 import { generateUserData, TENFOLD_SIZE, USUAL_SIZE } from "@dev/scenarios/generated-data"
 import { LOCATION_SCENARIOS } from "@dev/scenarios/location"
@@ -12,6 +13,11 @@ const SCENARIOS: Record<string, Scenario> = {
   "all-visited": (services) => seedUserData(services, createCompleteCollection()),
   "60-visits": (services) => seedUserData(services, generateUserData(USUAL_SIZE)),
   "600-visits": (services) => seedUserData(services, generateUserData(TENFOLD_SIZE)),
+  "edge-cases": seedEdgeCases,
+  "capture-pending": (services) => ({
+    ...services,
+    viewCapture: { captureJpeg: () => new Promise(() => undefined) },
+  }),
   ...LOCATION_SCENARIOS,
   ...FAULT_SCENARIOS,
 }

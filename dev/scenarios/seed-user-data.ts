@@ -2,11 +2,13 @@ import { Asset } from "expo-asset"
 
 import { BADGES } from "@/catalog/badges"
 import { getSiteImage } from "@/catalog/images"
-import { getAllSites } from "@/catalog/sites"
+import { BUILT_IN_SITES, getAllSites } from "@/catalog/sites"
+import { STYLES } from "@/catalog/styles"
 import { prepareDatabase } from "@/db/database"
 import { runTransaction } from "@/db/transaction"
 import { upsertUserData } from "@/db/user-data-repository"
 import { type EarnedBadge, findNewBadges } from "@/domain/badges"
+import { findById } from "@/domain/collections"
 import { getProgress } from "@/domain/progress"
 import type { Site } from "@/domain/site"
 import type { UserData } from "@/domain/user-data"
@@ -15,11 +17,12 @@ import { getPhotoPath } from "@/files/photo-files"
 import type { FileSystem } from "@/services/file-system"
 import type { Services } from "@/services/services"
 
-/** Fractions of an illustration, as [left, top, width, height]. The second is a portrait. */
+/** Fractions of an illustration, as [left, top, width, height]. */
 const PHOTO_CROPS = [
   [0.1, 0.15, 0.8, 0.8],
-  [0.3, 0.25, 0.4, 0.7],
+  [0.3, 0.25, 0.4, 0.7], // Portrait
   [0.45, 0.35, 0.5, 0.5],
+  [0, 0.4, 1, 0.35], // Panorama
 ] as const
 
 /** Returns the badges that logging `visits` in date order would have earned. */
@@ -46,11 +49,17 @@ async function renderCrops(image: number): Promise<Uint8Array[]> {
   )
 }
 
+/** A custom site has no illustration, so it takes the cover of its style. */
+function getIllustration(site: Site): number {
+  const coverSite = findById(BUILT_IN_SITES, STYLES[site.style].coverSiteId)
+  return getSiteImage(site.isCustom && coverSite ? coverSite : site)
+}
+
 /** Crops of a site's illustration stand in for the user's photos. */
 async function writePhotos(fileSystem: FileSystem, sites: Site[], visits: Visit[]): Promise<void> {
   const cropsByImage = new Map<number, Uint8Array[]>()
   for (const site of sites) {
-    const image = getSiteImage(site)
+    const image = getIllustration(site)
     const photos = visits
       .filter(({ siteId }) => siteId === site.id)
       .flatMap((visit) => visit.photos)

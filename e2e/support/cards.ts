@@ -1,0 +1,13 @@
+import type { Page } from "@playwright/test"
+
+import { pressButton, searchForSite } from "./actions"
+
+/** Opens the card of a site's only visit, and selects the layout or picture options. */
+export async function openVisitCard(page: Page, siteNamePrefix: string, ...optionNames: string[]) {
+  await searchForSite(page, siteNamePrefix)
+  await pressButton(page, new RegExp(`^${siteNamePrefix}`))
+  await pressButton(page, /^Create card for/)
+  for (const name of optionNames) {
+    await page.getByRole("radio", { name, exact: true }).click()
+  }
+}
