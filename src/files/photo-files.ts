@@ -60,3 +60,11 @@ export function deleteOrphanedPhotos(fileSystem: FileSystem, { visits, drafts }:
   const referencedPaths = [...visits, ...drafts].flatMap(({ photos }) => photos.map(getPhotoPath))
   cleanDirectory(fileSystem, `documents/${PHOTO_DIRECTORY_NAME}`, new Set(referencedPaths))
 }
+
+/** Deletes the photo picker's full-size copies, which still hold their location metadata. */
+export function deletePickedOriginals(fileSystem: FileSystem, { drafts }: UserData): void {
+  // A restored draft may still claim the photo that the camera took while the app was destroyed.
+  if (drafts.length === 0) {
+    cleanDirectory(fileSystem, "cache/ImagePicker")
+  }
+}

@@ -38,7 +38,7 @@ export function useStartup(): { startup: Startup; retryStartup: () => void } {
   useEffect(() => {
     if (startup.status === "loading") {
       void startApp(services).then(setStartup)
-    } else {
+    } else if (startup.status === "ready") {
       services.hideSplashScreen()
     }
   }, [services, startup.status])

@@ -55,7 +55,13 @@ export function RootNavigator(): ReactElement {
             options={{ animation: "fade", gestureEnabled: false }}
           />
           {/* Cards that slide up, not modals: a native iOS modal would cover toasts and sheets. */}
-          <Stack.Group screenOptions={{ animation: "slide_from_bottom", animationDuration: 300 }}>
+          <Stack.Group
+            screenOptions={{
+              animation: "slide_from_bottom",
+              animationDuration: 300,
+              fullScreenGestureEnabled: false,
+            }}
+          >
             <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
             <Stack.Screen name="CustomSiteEditor" component={CustomSiteEditorScreen} />
             <Stack.Screen name="TripEditor" component={TripEditorScreen} />

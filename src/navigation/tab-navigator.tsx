@@ -8,6 +8,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid"
 import MapIcon from "lucide-react-native/icons/map"
 import Settings from "lucide-react-native/icons/settings"
 import type { ReactElement } from "react"
+import { Platform, useWindowDimensions } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon, type IconGlyph } from "@/components/ui/icon"
@@ -20,7 +21,8 @@ import { ProgressScreen } from "@/screens/progress-screen"
 import { SettingsScreen } from "@/screens/settings-screen"
 import { SitesScreen } from "@/screens/sites-screen"
 
-const TAB_BAR_HEIGHT = 56
+const ICON_AREA_HEIGHT = 41
+const LABEL_HEIGHT = 15
 
 const TAB_ICONS: Record<keyof TabParams, IconGlyph> = {
   Map: MapIcon,
@@ -46,6 +48,9 @@ function renderTabIcon(tabName: keyof TabParams, isFocused: boolean): ReactEleme
 export function TabNavigator(): ReactElement {
   const { haptics } = useServices()
   const insets = useSafeAreaInsets()
+  const { fontScale } = useWindowDimensions()
+  // iOS keeps tab labels at one size and enlarges them on a long press instead.
+  const labelScale = Platform.OS === "ios" ? 1 : Math.max(fontScale, 1)
   const inactiveColor = useThemeColor("muted-foreground")
 
   function getTabOptions(tabName: keyof TabParams): BottomTabNavigationOptions {
@@ -55,7 +60,10 @@ export function TabNavigator(): ReactElement {
       tabBarInactiveTintColor: inactiveColor,
       tabBarLabelPosition: "below-icon",
       tabBarLabelStyle: { fontSize: 11 },
-      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+      tabBarStyle: {
+        height: ICON_AREA_HEIGHT + LABEL_HEIGHT * labelScale + insets.bottom,
+        paddingTop: 2,
+      },
     }
   }
 

@@ -8,7 +8,7 @@ import { Gallery, type GalleryRefType, type SwipeDirection } from "react-native-
 
 import { CloseButton } from "@/components/ui/back-button"
 import { IconButton } from "@/components/ui/icon-button"
-import { Text } from "@/components/ui/text"
+import { LiveText } from "@/components/ui/live-text"
 import { ZoomablePhoto } from "@/components/visits/zoomable-photo"
 import type { ImageSize } from "@/domain/photo"
 import { useVisitWithSite } from "@/hooks/use-visits"
@@ -67,10 +67,7 @@ export function PhotoViewerScreen({
           disabled={photoIndex === 0}
           onPress={() => showPhoto(photoIndex - 1)}
         />
-        <Text
-          aria-live="polite"
-          className="px-2 text-sm font-medium text-scrim-foreground"
-        >{`${photoIndex + 1} of ${photos.length}`}</Text>
+        <LiveText className="px-2 text-sm font-medium text-scrim-foreground">{`${photoIndex + 1} of ${photos.length}`}</LiveText>
         <IconButton
           label="Next photo"
           icon={ChevronRight}

@@ -45,11 +45,12 @@ export function createLocationStore(
     async function findPosition(mayPrompt: boolean): Promise<LocationResult> {
       const permission = await (mayPrompt ? requestPermission() : provider.getPermission())
       set({ permission })
-      if (permission.status !== "granted") {
-        return { status: permission.status }
-      }
+      // Checked first, because iOS reports the permission as denied while services are off.
       if (!(await provider.areServicesEnabled())) {
         return { status: "services-off" }
+      }
+      if (permission.status !== "granted") {
+        return { status: permission.status }
       }
 
       const lastKnownPosition = await provider.getLastKnownPosition(LAST_KNOWN_MAX_AGE_MS)

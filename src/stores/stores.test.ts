@@ -69,3 +69,20 @@ it("deletes the previous launch's temporary files", async () => {
 
   expect(services.fileSystem.getByteLength(getTemporaryPath("card.jpg"))).toBeNull()
 })
+
+it.each([
+  ["deletes the picker's originals when no draft is stored", [], []],
+  [
+    "keeps the picker's originals for a stored draft",
+    [createEmptyDraft("taliesin", "2027-01-10")],
+    ["original.heic"],
+  ],
+])("%s", async (_description, drafts, expectedFileNames) => {
+  const services = await createTestServices()
+  await seedStoredData(services, { drafts })
+  services.fileSystem.writeBase64("cache/ImagePicker/original.heic", "AAAA")
+
+  await createStores(services)
+
+  expect(services.fileSystem.listFileNames("cache/ImagePicker")).toEqual(expectedFileNames)
+})

@@ -1,6 +1,6 @@
 import { prepareDatabase } from "@/db/database"
 import { selectUserData } from "@/db/user-data-repository"
-import { deleteOrphanedPhotos } from "@/files/photo-files"
+import { deleteOrphanedPhotos, deletePickedOriginals } from "@/files/photo-files"
 import { deleteTemporaryFiles } from "@/files/temporary-files"
 import type { Services } from "@/services/services"
 import { type CityStore, createCityStore } from "@/stores/city-store"
@@ -25,6 +25,7 @@ export async function createStores(services: Services): Promise<Stores> {
   const settings = await loadSettingsStore(services.keyValueStorage)
 
   deleteOrphanedPhotos(services.fileSystem, userData)
+  deletePickedOriginals(services.fileSystem, userData)
   deleteTemporaryFiles(services.fileSystem)
 
   return {

@@ -9,7 +9,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { type Choice, ChoiceMenu } from "@/components/ui/choice-menu"
-import { Text } from "@/components/ui/text"
+import { LiveText } from "@/components/ui/live-text"
 import type { StatusFilter } from "@/domain/site-filter"
 import type { SiteSort } from "@/domain/site-index"
 import { formatCount } from "@/domain/text"
@@ -44,9 +44,9 @@ export function SiteListToolbar({
 
   return (
     <View className="flex-row flex-wrap items-center px-2">
-      <Text variant="secondary" aria-live="polite" className="grow px-2">
-        {formatCount(siteCount, "site")}
-      </Text>
+      <View className="grow px-2">
+        <LiveText variant="secondary">{formatCount(siteCount, "site")}</LiveText>
+      </View>
       <ChoiceMenu
         title="Show"
         choices={STATUS_CHOICES}

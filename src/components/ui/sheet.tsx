@@ -42,7 +42,12 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
             style={{ flex: 1, justifyContent: "flex-end", paddingTop: topOffset }}
           >
             <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-            <Dialog.Content aria-label={title} className="shrink">
+            {/* By default Content claims every touch, which stops its scroll views from scrolling. */}
+            <Dialog.Content
+              aria-label={title}
+              className="shrink"
+              onStartShouldSetResponder={undefined}
+            >
               <Animated.View
                 entering={FadeInDown.duration(SLIDE_DURATION_MS)}
                 className="shrink overflow-hidden rounded-t-3xl bg-elevated"
@@ -53,11 +58,11 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
                 }}
               >
                 <View className="flex-row items-center pt-3 pr-1 pb-1 pl-4">
-                  <Dialog.Title asChild>
-                    <Text variant="heading" numberOfLines={2} className="flex-1">
-                      {title}
-                    </Text>
-                  </Dialog.Title>
+                  <View className="flex-1">
+                    <Dialog.Title asChild numberOfLines={2}>
+                      <Text variant="heading">{title}</Text>
+                    </Dialog.Title>
+                  </View>
                   <IconButton label="Close" icon={X} variant="subtle" onPress={onClose} />
                 </View>
                 {children}

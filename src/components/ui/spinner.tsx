@@ -9,5 +9,5 @@ interface SpinnerProps {
 }
 
 export function Spinner({ label, color = "muted-foreground" }: SpinnerProps): ReactElement {
-  return <ActivityIndicator aria-label={label} color={useThemeColor(color)} />
+  return <ActivityIndicator accessible accessibilityLabel={label} color={useThemeColor(color)} />
 }

@@ -23,7 +23,7 @@ const getTextClasses = cva("text-foreground", {
 /** Large titles grow less than body text, as the system's own do, so that long words still fit. */
 const MAX_TITLE_SCALE = 1.5
 
-type TextProps = NativeTextProps & VariantProps<typeof getTextClasses>
+export type TextProps = NativeTextProps & VariantProps<typeof getTextClasses>
 
 export function Text({ variant, className, ...props }: TextProps): ReactElement {
   const isLargeTitle = variant === "display" || variant === "heading"

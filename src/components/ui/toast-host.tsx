@@ -44,7 +44,13 @@ function ToastCard({ props: content, isVisible }: ToastConfigParams<ToastContent
             {content.message !== undefined && <Text variant="secondary">{content.message}</Text>}
           </View>
           {content.action && (
-            <TextButton className="-mt-2 -mb-3" disabled={!isVisible} {...content.action} />
+            // Not cancelable, or the toast's swipe gesture would steal a slightly moving tap.
+            <TextButton
+              cancelable={false}
+              className="-mt-2 -mb-3"
+              disabled={!isVisible}
+              {...content.action}
+            />
           )}
         </View>
       </View>

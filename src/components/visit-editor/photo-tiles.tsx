@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
 import { Icon, type IconGlyph } from "@/components/ui/icon"
+import { LiveText } from "@/components/ui/live-text"
 import { ScalePressable } from "@/components/ui/scale-pressable"
 import { Spinner } from "@/components/ui/spinner"
 import { Text } from "@/components/ui/text"
@@ -53,7 +54,7 @@ export function PendingPhotosTile({ pendingCount }: { pendingCount: number }): R
     <View className={TILE_CLASS_NAME}>
       <View className="flex-1 items-center justify-center gap-1 rounded-lg bg-card">
         <Spinner label="Adding photos" />
-        <Text variant="secondary" aria-live="polite">{`${pendingCount} to go`}</Text>
+        <LiveText variant="secondary">{`${pendingCount} to go`}</LiveText>
       </View>
     </View>
   )
