@@ -1,11 +1,13 @@
 import { renderAppIcons } from "./assets/app-icons"
 import { renderContactSheet } from "./assets/contact-sheet"
 import { renderIllustrations } from "./assets/illustrations"
+import { renderPins } from "./assets/pins"
 import { writeStateOutlines } from "./assets/state-outlines"
 
 async function generateAssets(): Promise<void> {
   await renderIllustrations()
   await renderAppIcons()
+  await renderPins()
   await renderContactSheet()
   await writeStateOutlines()
 }
