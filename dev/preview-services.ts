@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
+import { rejectAddressLookup } from "@/services/address-lookup"
 import type { Services } from "@/services/services"
 import { DatePicker } from "@dev/stand-ins/date-picker"
 import { documentPicker, photoLibrary, photoPicker, sharing } from "@dev/stand-ins/file-transfer"
@@ -7,6 +8,7 @@ import { imageEncoder } from "@dev/stand-ins/image-encoder"
 import { locationProvider } from "@dev/stand-ins/location-provider"
 import { createMemoryFileSystem } from "@dev/stand-ins/memory-file-system"
 import { createMemoryStorage } from "@dev/stand-ins/memory-storage"
+import { OutlineMap } from "@dev/stand-ins/outline-map"
 import { openPersistentDatabase } from "@dev/stand-ins/persistent-database"
 import { loadPersistentFileSystem } from "@dev/stand-ins/persistent-file-system"
 import { createSqlConnection, openSqlJsDatabase } from "@dev/stand-ins/sql-js"
@@ -38,6 +40,7 @@ export async function createPreviewServices({
     keyValueStorage: isPersistent ? AsyncStorage : createMemoryStorage(),
     fileSystem,
     location: locationProvider,
+    lookupAddress: rejectAddressLookup,
     photoPicker,
     imageEncoder,
     viewCapture,
@@ -46,5 +49,6 @@ export async function createPreviewServices({
     documentPicker,
     haptics: { playSelection: doNothing, playSuccess: doNothing, playError: doNothing },
     DatePicker,
+    MapView: OutlineMap,
   }
 }

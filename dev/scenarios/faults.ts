@@ -13,6 +13,11 @@ export const FAULT_SCENARIOS: Record<string, Scenario> = {
     ...services,
     openDatabase: () => Promise.reject(new Error("unable to open database file")),
   }),
+  "no-maps-key": (services) => ({ ...services, MapView: null }),
+  "lookup-timeout": (services) => ({
+    ...services,
+    lookupAddress: () => new Promise(() => undefined),
+  }),
   "camera-denied": (services) => ({
     ...services,
     photoPicker: { ...services.photoPicker, takePhoto: async () => ({ status: "denied" }) },

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react"
 
+import type { AddressLookup } from "@/services/address-lookup"
 import type { DatePickerProps } from "@/services/date-picker"
 import type { DocumentPicker } from "@/services/document-picker"
 import type { FileSystem } from "@/services/file-system"
@@ -7,6 +8,7 @@ import type { Haptics } from "@/services/haptics"
 import type { ImageEncoder } from "@/services/image-encoder"
 import type { KeyValueStorage } from "@/services/key-value-storage"
 import type { LocationProvider } from "@/services/location-provider"
+import type { MapViewProps } from "@/services/map-view"
 import type { PhotoLibrary } from "@/services/photo-library"
 import type { PhotoPicker } from "@/services/photo-picker"
 import type { Sharing } from "@/services/sharing"
@@ -26,6 +28,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage
   fileSystem: FileSystem
   location: LocationProvider
+  lookupAddress: AddressLookup
   photoPicker: PhotoPicker
   imageEncoder: ImageEncoder
   viewCapture: ViewCapture
@@ -34,4 +37,6 @@ export interface Services {
   documentPicker: DocumentPicker
   haptics: Haptics
   DatePicker: ComponentType<DatePickerProps>
+  /** Null in an Android build that has no Google Maps key. */
+  MapView: ComponentType<MapViewProps> | null
 }

@@ -4,7 +4,9 @@ import type { LocationPermission, LocationProvider } from "@/services/location-p
 import type { PickResult } from "@/services/photo-picker"
 import type { Services } from "@/services/services"
 import { createMemoryStorage } from "@dev/stand-ins/memory-storage"
+import { PinListMap } from "@dev/stand-ins/pin-list-map"
 import { createSqlConnection, openSqlJsDatabase } from "@dev/stand-ins/sql-js"
+import { lookupAddress } from "@test/fakes/address-lookup"
 import { DatePicker } from "@test/fakes/date-picker"
 import { createJpegFile } from "@test/fakes/jpeg"
 import { createNodeFileSystem } from "@test/fakes/node-file-system"
@@ -46,6 +48,7 @@ export async function createTestServices(overrides?: Partial<Services>) {
     keyValueStorage: createMemoryStorage(),
     fileSystem: createNodeFileSystem(createTemporaryDirectory()),
     location: createLocationProvider(),
+    lookupAddress: jest.fn(lookupAddress),
     photoPicker: {
       pickFromLibrary: jest.fn().mockResolvedValue(CANCELED_PICK),
       takePhoto: jest.fn().mockResolvedValue(CANCELED_PICK),
@@ -64,6 +67,7 @@ export async function createTestServices(overrides?: Partial<Services>) {
     },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     DatePicker,
+    MapView: PinListMap,
     ...overrides,
   }
   return jest.mocked(services)

@@ -3,6 +3,7 @@ import Constants from "expo-constants"
 import { openSettings, openURL } from "expo-linking"
 import { hide as hideSplashScreen } from "expo-splash-screen"
 
+import { rejectAddressLookup } from "@/services/address-lookup"
 import { createId } from "@/services/native/create-id"
 import { DatePicker } from "@/services/native/date-picker"
 import { documentPicker } from "@/services/native/document-picker"
@@ -10,6 +11,7 @@ import { fileSystem } from "@/services/native/file-system"
 import { haptics } from "@/services/native/haptics"
 import { imageEncoder } from "@/services/native/image-encoder"
 import { locationProvider } from "@/services/native/location-provider"
+import { isMapAvailable, MapView } from "@/services/native/map-view"
 import { photoLibrary } from "@/services/native/photo-library"
 import { photoPicker } from "@/services/native/photo-picker"
 import { sharing } from "@/services/native/sharing"
@@ -29,6 +31,7 @@ export function createNativeServices(): Services {
     keyValueStorage: AsyncStorage,
     fileSystem,
     location: locationProvider,
+    lookupAddress: rejectAddressLookup,
     photoPicker,
     imageEncoder,
     viewCapture,
@@ -37,5 +40,6 @@ export function createNativeServices(): Services {
     documentPicker,
     haptics,
     DatePicker,
+    MapView: isMapAvailable() ? MapView : null,
   }
 }
