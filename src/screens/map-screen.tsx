@@ -1,7 +1,10 @@
 import type { ReactElement } from "react"
 
-import { Screen } from "@/components/ui/screen"
+import { MapUnavailable } from "@/components/map/map-unavailable"
+import { SiteMap } from "@/components/map/site-map"
+import { useServices } from "@/hooks/use-services"
 
 export function MapScreen(): ReactElement {
-  return <Screen title="Map">{null}</Screen>
+  const { MapView } = useServices()
+  return MapView ? <SiteMap MapView={MapView} /> : <MapUnavailable />
 }

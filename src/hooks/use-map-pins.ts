@@ -1,0 +1,36 @@
+import { STYLES } from "@/catalog/styles"
+import type { MapPin } from "@/domain/map-pin"
+import type { Site } from "@/domain/site"
+import { matchesStyles } from "@/domain/site-filter"
+import { useSites, useVisitedSiteIds } from "@/hooks/use-sites"
+import { useFilters } from "@/hooks/use-stores"
+import { joinLabelParts } from "@/lib/accessibility"
+
+function createSitePin(site: Site, isVisited: boolean): MapPin {
+  const { id, name, style, isCustom, latitude, longitude } = site
+  return {
+    id,
+    label: joinLabelParts(
+      name,
+      STYLES[style].title,
+      isCustom && "added by you",
+      isVisited && "visited",
+    ),
+    coordinates: { latitude, longitude },
+    appearance: { style, isCustom, isFilled: isVisited },
+  }
+}
+
+/** Returns the sites of the selected styles from north to south, so that no tip covers a head. */
+export function useMapSites(): Site[] {
+  const sites = useSites()
+  const selectedStyles = useFilters((state) => state.selectedStyles)
+  return sites
+    .filter((site) => matchesStyles(site, selectedStyles))
+    .sort((left, right) => right.latitude - left.latitude)
+}
+
+export function useMapPins(sites: Site[]): MapPin[] {
+  const visitedSiteIds = useVisitedSiteIds()
+  return sites.map((site) => createSitePin(site, visitedSiteIds.has(site.id)))
+}

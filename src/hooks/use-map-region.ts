@@ -1,0 +1,45 @@
+import { useIsFocused } from "@react-navigation/native"
+import { useState } from "react"
+
+import type { Coordinates } from "@/domain/distance"
+import { CONTINENTAL_US_REGION, getNearbyRegion, type MapRegion } from "@/domain/map-region"
+import { isWithinUsBounds } from "@/domain/us-bounds"
+import { useForegroundListener } from "@/hooks/use-foreground-listener"
+import { type LocationRequest, useLocationRequest } from "@/hooks/use-location-request"
+import { useLocation, useStores } from "@/hooks/use-stores"
+import type { LocationStore } from "@/stores/location-store"
+
+interface MapRegionState {
+  targetRegion: MapRegion
+  userPosition: Coordinates | null
+  locationRequest: LocationRequest
+}
+
+/** Finds the user once permission is granted, and drops the position once it is revoked. */
+async function syncPosition(locationStore: LocationStore): Promise<void> {
+  await locationStore.getState().refreshPermission()
+  const { permission, position, locateUser } = locationStore.getState()
+  const isGranted = permission.status === "granted"
+  if (isGranted !== (position !== null)) {
+    await locateUser({ mayPrompt: false })
+  }
+}
+
+/** Shows the continental US until the user's position is known, and then the nearest `sites`. */
+export function useMapRegion(sites: Coordinates[]): MapRegionState {
+  const { location: locationStore } = useStores()
+  const userPosition = useLocation((state) => state.position)
+  const [nearbyRegion, setNearbyRegion] = useState<MapRegion | null>(null)
+  const locationRequest = useLocationRequest((position) =>
+    setNearbyRegion(getNearbyRegion(position, sites)),
+  )
+
+  useForegroundListener(useIsFocused(), () => void syncPosition(locationStore))
+
+  // Only the first position moves the map unasked, and only if it would leave sites in view.
+  if (!nearbyRegion && userPosition && isWithinUsBounds(userPosition)) {
+    setNearbyRegion(getNearbyRegion(userPosition, sites))
+  }
+
+  return { targetRegion: nearbyRegion ?? CONTINENTAL_US_REGION, userPosition, locationRequest }
+}
