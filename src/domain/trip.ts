@@ -1,4 +1,5 @@
 import type { Coordinates } from "@/domain/distance"
+import { compareStrings } from "@/domain/text"
 
 export const CORRIDOR_RADII_MILES = [25, 50, 100] as const
 export type CorridorRadiusMiles = (typeof CORRIDOR_RADII_MILES)[number]
@@ -24,4 +25,22 @@ export interface Trip {
   siteIds: string[]
   createdAt: string
   updatedAt: string
+}
+
+export type TripEndpoints = Pick<Trip, "origin" | "destination">
+
+/** What the user chooses in the editor. Its `siteIds` are in no particular order. */
+export type TripPlan = Pick<Trip, "origin" | "destination" | "corridorRadiusMiles" | "siteIds">
+
+export function getFinalEndpoint({ origin, destination }: TripEndpoints): TripEndpoint {
+  return destination ?? origin
+}
+
+/** Returns one endpoint for a round trip, and two otherwise. */
+export function listEndpoints({ origin, destination }: TripEndpoints): TripEndpoint[] {
+  return destination ? [origin, destination] : [origin]
+}
+
+export function sortTripsNewestFirst(trips: Trip[]): Trip[] {
+  return [...trips].sort((left, right) => compareStrings(right.createdAt, left.createdAt))
 }
