@@ -1,9 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker"
 import { Directory, File } from "expo-file-system"
+import { Platform } from "react-native"
 
 import type { DocumentPicker } from "@/services/document-picker"
 
 const PICKER_CANCELED_MESSAGE = "cancelled by the user"
+const NAME_TAKEN_MESSAGE = "Destination already exists"
 
 export const documentPicker: DocumentPicker = {
   pickDocument: async () => {
@@ -11,7 +13,12 @@ export const documentPicker: DocumentPicker = {
     // blocks the main thread.
     const result = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: false })
     const asset = result.assets?.[0]
-    return asset ? { uri: asset.uri, name: asset.name, byteLength: asset.size ?? null } : null
+    if (!asset) {
+      return null
+    }
+    // iOS hands over a copy in the app's temporary directory, and Android the user's own file.
+    const isTemporaryCopy = Platform.OS === "ios"
+    return { uri: asset.uri, name: asset.name, byteLength: asset.size ?? null, isTemporaryCopy }
   },
 
   saveToDirectory: async (fileUri) => {
@@ -21,6 +28,9 @@ export const documentPicker: DocumentPicker = {
     } catch (error) {
       if (String(error).includes(PICKER_CANCELED_MESSAGE)) {
         return { status: "canceled" }
+      }
+      if (String(error).includes(NAME_TAKEN_MESSAGE)) {
+        return { status: "name-taken" }
       }
       throw error
     }

@@ -10,6 +10,7 @@ import {
   type CustomSiteActions,
 } from "@/stores/user-data/custom-site-actions"
 import { createDraftActions, type DraftActions } from "@/stores/user-data/draft-actions"
+import { createImportActions, type ImportActions } from "@/stores/user-data/import-actions"
 import { createTripActions, type TripActions } from "@/stores/user-data/trip-actions"
 import { createVisitActions, type VisitActions } from "@/stores/user-data/visit-actions"
 
@@ -18,7 +19,8 @@ export type UserDataState = UserData &
   DraftActions &
   CustomSiteActions &
   BookmarkActions &
-  TripActions
+  TripActions &
+  ImportActions
 
 /** The in-memory copy of the database. Its state changes only after a transaction commits. */
 export type UserDataStore = StoreApi<UserDataState>
@@ -37,6 +39,7 @@ export function createUserDataStore(
       ...createCustomSiteActions(context),
       ...createBookmarkActions(context),
       ...createTripActions(context),
+      ...createImportActions(context),
     }
   })
 }
