@@ -53,7 +53,8 @@ export function TripDetailScreen({
               onPress={editTrip}
             />
             <Button
-              label="Share itinerary"
+              label="Share"
+              aria-label="Share itinerary"
               icon={Share}
               className="grow"
               onPress={() =>

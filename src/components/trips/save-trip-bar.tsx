@@ -22,7 +22,7 @@ export function SaveTripBar({ editor, isBusy, onSave }: SaveTripBarProps): React
         <Text variant="label">
           {stopCount === 0 ? "Choose stops" : formatCount(stopCount, "stop")}
         </Text>
-        {stopCount > 1 && <Text variant="caption">Put in order when you save</Text>}
+        {stopCount > 1 && <Text variant="caption">Ordered for you</Text>}
       </View>
       <Button
         label="Save trip"
