@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test"
 import sharp from "sharp"
 
 import { openPreview, pressButton } from "./support/actions"
-import { openVisitCard } from "./support/cards"
+import { openCollectionCard, openVisitCard } from "./support/card-actions"
 import { setTextScale } from "./support/device"
 import { expect, test } from "./support/test"
 
@@ -28,6 +28,15 @@ for (const deviceScaleFactor of [2, 2.625, 3]) {
     })
   })
 }
+
+test("the collection card is a JPEG of 1080 by 1350 pixels", async ({ page }) => {
+  await openPreview(page, "all-visited")
+  await openCollectionCard(page)
+
+  const card = await downloadCard(page)
+
+  expect(await card.metadata()).toMatchObject(EXPECTED_METADATA)
+})
 
 test("a card has the same pixels with another theme, text size and screen size", async ({
   page,

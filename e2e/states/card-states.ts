@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test"
 
 import { pressButton } from "../support/actions"
-import { openVisitCard } from "../support/cards"
+import { openCollectionCard, openVisitCard } from "../support/card-actions"
 import type { ScreenState } from "./screen-state"
 
 async function saveCard(page: Page, expectedText: string) {
@@ -69,4 +69,8 @@ export const CARD_STATES: ScreenState[] = [
     scenario: "some-visits,storage-full",
     open: (page) => saveCard(page, "Couldn’t save the card"),
   },
+  { name: "card-collection-empty", scenario: "empty", open: openCollectionCard },
+  { name: "card-collection", scenario: "some-visits", open: openCollectionCard },
+  { name: "card-collection-complete", scenario: "all-visited", open: openCollectionCard },
+  { name: "card-collection-custom-sites", scenario: "600-visits", open: openCollectionCard },
 ]

@@ -1,9 +1,9 @@
 import { formatLongDate } from "@/domain/calendar-date"
 import type { ImageSize } from "@/domain/photo"
-import type { Progress } from "@/domain/progress"
+import type { Completion } from "@/domain/progress"
 import { normalizeText } from "@/domain/search-text"
 import { formatCityAndState, type Site, type SiteStyle } from "@/domain/site"
-import { formatCount, takeCharacters } from "@/domain/text"
+import { takeCharacters } from "@/domain/text"
 import type { Visit } from "@/domain/visit"
 
 /** In pixels. */
@@ -57,14 +57,12 @@ export function createCardFileName(title: string, uniqueSuffix: string): string 
 }
 
 /** Returns the line below the collection card's "n / total". */
-export function getCollectionCaption({ overall, visitedStateCodes }: Progress): string {
-  if (overall.visitedCount === 0) {
+export function getCollectionCaption({ visitedCount, totalCount }: Completion): string {
+  if (visitedCount === 0) {
     return "Every one still ahead of me"
   }
-  if (overall.visitedCount === overall.totalCount) {
+  if (visitedCount === totalCount) {
     return "I’ve seen every one"
   }
-  return visitedStateCodes.size === 0
-    ? "sites visited"
-    : `sites visited, in ${formatCount(visitedStateCodes.size, "state")}`
+  return `sites visited, ${totalCount - visitedCount} to go`
 }

@@ -33,3 +33,9 @@ export const POSTER_GRADIENTS: Record<SiteStyle, Gradient> = {
 }
 
 export const COLLECTION_GRADIENT: Gradient = ["#33291f", "#171310"]
+
+export const UNVISITED_TINTS: Record<SiteStyle, string> = {
+  prairie: "#3d2100",
+  usonian: "#001c3d",
+  organic: "#002914",
+}

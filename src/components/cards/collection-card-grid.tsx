@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { getGraySiteImage, getSiteImage } from "@/catalog/images"
-import { CARD_COLORS } from "@/components/cards/card-colors"
+import { CARD_COLORS, UNVISITED_TINTS } from "@/components/cards/card-colors"
 import { CardImage } from "@/components/cards/card-image"
 import { CardText } from "@/components/cards/card-text"
 import { toPoints } from "@/components/cards/card-units"
@@ -12,7 +12,20 @@ import { formatInteger } from "@/domain/text"
 
 const GRID_HEIGHT = 744
 const CELL_GAP = 6
-const UNVISITED_OPACITY = 0.24
+
+/** An unvisited site is gray and translucent, so that its style's color tints it. */
+function SiteTile({ site, isVisited }: { site: Site; isVisited: boolean }): ReactElement {
+  if (isVisited) {
+    return <CardImage isThumbnail source={getSiteImage(site)} />
+  }
+  return (
+    <View className="flex-1" style={{ backgroundColor: UNVISITED_TINTS[site.style] }}>
+      <View className="flex-1 opacity-30">
+        <CardImage isThumbnail source={getGraySiteImage(site)} />
+      </View>
+    </View>
+  )
+}
 
 interface CollectionCardGridProps {
   sites: Site[]
@@ -35,17 +48,11 @@ export function CollectionCardGrid({
 
   return (
     <View className="flex-row flex-wrap justify-center" style={{ gap: toPoints(CELL_GAP) }}>
-      {grid.sites.map((site) => {
-        const isVisited = visitedSiteIds.has(site.id)
-        return (
-          <View key={site.id} style={[cellSize, { opacity: isVisited ? 1 : UNVISITED_OPACITY }]}>
-            <CardImage
-              isThumbnail
-              source={isVisited ? getSiteImage(site) : getGraySiteImage(site)}
-            />
-          </View>
-        )
-      })}
+      {grid.sites.map((site) => (
+        <View key={site.id} style={cellSize}>
+          <SiteTile site={site} isVisited={visitedSiteIds.has(site.id)} />
+        </View>
+      ))}
       {grid.omittedCount > 0 && (
         <View className="justify-center" style={cellSize}>
           <CardText variant="title" size={26} color={CARD_COLORS.gold} className="text-center">

@@ -9,7 +9,7 @@ import { FRAME_WIDTH, toPoints } from "@/components/cards/card-units"
 import { CollectionCardGrid } from "@/components/cards/collection-card-grid"
 import { CollectionCardStyle } from "@/components/cards/collection-card-style"
 import { getCollectionCaption } from "@/domain/card"
-import type { Progress } from "@/domain/progress"
+import { formatCompletion, type Progress } from "@/domain/progress"
 import { type Site, SITE_STYLES } from "@/domain/site"
 import { joinLabelParts } from "@/lib/accessibility"
 
@@ -24,11 +24,8 @@ interface CollectionCardProps {
 
 function getAccessibilityLabel({ overall, styles }: Progress): string {
   return joinLabelParts(
-    `Card for ${overall.visitedCount} of ${overall.totalCount} sites visited`,
-    ...SITE_STYLES.map(
-      (style) =>
-        `${STYLES[style].title} ${styles[style].visitedCount} of ${styles[style].totalCount}`,
-    ),
+    `Card for your collection, ${formatCompletion(overall)}`,
+    ...SITE_STYLES.map((style) => `${STYLES[style].title} ${formatCompletion(styles[style])}`),
   )
 }
 
@@ -50,7 +47,7 @@ export function CollectionCard({
             </CardText>
             <View style={{ marginTop: toPoints(-20) }}>
               <CardText variant="excerpt" size={38} color={cream} className="text-center">
-                {getCollectionCaption(progress)}
+                {getCollectionCaption(progress.overall)}
               </CardText>
             </View>
           </View>
