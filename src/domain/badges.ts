@@ -27,31 +27,35 @@ interface BadgeProgress {
 
 export interface BadgeStatus extends BadgeProgress {
   badge: Badge
-  /** The day of the award in the current time zone. Undefined while the badge is locked. */
-  earnedDate: CalendarDate | undefined
+  /** Undefined while the badge is locked. */
+  earnedAt: string | undefined
 }
 
-export function getBadgeStatus(
-  badge: Badge,
+type EarnedBadgeStatus = BadgeStatus & { earnedAt: string }
+
+export function isBadgeEarned(status: BadgeStatus): status is EarnedBadgeStatus {
+  return status.earnedAt !== undefined
+}
+
+/** Returns the day of the award in the current time zone. */
+export function getEarnedDate(status: EarnedBadgeStatus): CalendarDate {
+  return toCalendarDate(new Date(status.earnedAt))
+}
+
+/** Returns the earned badges, newest first, then the locked ones, closest to completion first. */
+export function getBadgeStatuses(
+  badges: Badge[],
   progress: Progress,
   earnedBadges: EarnedBadge[],
-): BadgeStatus {
-  const award = earnedBadges.find((earned) => earned.badgeId === badge.id)
-  const earnedDate = award && toCalendarDate(new Date(award.earnedAt))
-  return { badge, earnedDate, ...getBadgeProgress(badge, progress) }
-}
-
-export function isBadgeEarned(
-  status: BadgeStatus,
-): status is BadgeStatus & { earnedDate: CalendarDate } {
-  return status.earnedDate !== undefined
-}
-
-/** Earned badges, newest first, then locked ones, the closest to completion first. */
-export function sortBadgeStatuses(statuses: BadgeStatus[]): BadgeStatus[] {
+): BadgeStatus[] {
+  const statuses: BadgeStatus[] = badges.map((badge) => ({
+    badge,
+    earnedAt: earnedBadges.find((earned) => earned.badgeId === badge.id)?.earnedAt,
+    ...getBadgeProgress(badge, progress),
+  }))
   const earnedStatuses = statuses
     .filter(isBadgeEarned)
-    .sort((left, right) => compareStrings(right.earnedDate, left.earnedDate))
+    .sort((left, right) => compareStrings(right.earnedAt, left.earnedAt))
   const lockedStatuses = statuses
     .filter((status) => !isBadgeEarned(status))
     .sort((left, right) => right.count / right.targetCount - left.count / left.targetCount)

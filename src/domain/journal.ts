@@ -30,6 +30,11 @@ export function createJournalEntries(sites: Site[], visits: Visit[]): JournalEnt
   })
 }
 
+/** Returns each site of `entries` once, in the order of its first visit. */
+export function getSitesByFirstVisit(entries: JournalEntry[]): Site[] {
+  return [...new Set(entries.map((entry) => entry.site).reverse())]
+}
+
 export function insertMonthHeadings(entries: JournalEntry[]): JournalItem[] {
   const entriesByMonth = groupBy(entries, ({ visit }) => visit.visitDate.slice(0, "YYYY-MM".length))
   return [...entriesByMonth].flatMap(([month, monthEntries]) => [

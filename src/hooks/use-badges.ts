@@ -1,13 +1,12 @@
 import { BADGES } from "@/catalog/badges"
-import { type BadgeStatus, getBadgeStatus, sortBadgeStatuses } from "@/domain/badges"
+import { type BadgeStatus, getBadgeStatuses } from "@/domain/badges"
 import { useProgress } from "@/hooks/use-progress"
 import { useUserData } from "@/hooks/use-stores"
 
-/** Returns every badge, in the order of `sortBadgeStatuses`. */
 export function useBadgeStatuses(): BadgeStatus[] {
   const progress = useProgress()
   const earnedBadges = useUserData((state) => state.earnedBadges)
-  return sortBadgeStatuses(BADGES.map((badge) => getBadgeStatus(badge, progress, earnedBadges)))
+  return getBadgeStatuses(BADGES, progress, earnedBadges)
 }
 
 export function useBadgeStatus(badgeId: string): BadgeStatus {

@@ -20,7 +20,7 @@ function renderItem({ item }: { item: JournalItem }): ReactElement {
     <SectionHeader
       title={formatMonth(item.month)}
       detail={formatCount(item.visitCount, "visit")}
-      className="mx-4 mb-1.5 border-b border-border pt-4 pb-1"
+      className="mx-4 mb-1 border-b border-border pt-4 pb-1"
     />
   )
 }

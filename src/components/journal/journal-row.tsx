@@ -50,12 +50,12 @@ export const JournalRow = memo(function JournalRow({ visit, site }: JournalEntry
         notesPreview,
       )}
       accessibilityHint="Opens the visit"
-      className="flex-row items-center gap-3.5 px-4 py-2 active:bg-card"
+      className="flex-row items-center gap-3.5 px-4 py-2.5 active:bg-card"
       onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
     >
       <VisitCover visit={visit} site={site} />
       <View className="flex-1 gap-0.5">
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={3}>
           {site.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">

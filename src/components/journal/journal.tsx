@@ -30,7 +30,7 @@ function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactEleme
           <EmptyState
             drawing="no-results"
             title="No visits match"
-            message="Try a site’s name or a word from your notes."
+            message="Try a site or a word from your notes."
           >
             <Button label="Show all visits" onPress={() => setQuery("")} />
           </EmptyState>

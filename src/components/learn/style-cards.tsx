@@ -13,7 +13,7 @@ import { SITE_STYLES, type SiteStyle } from "@/domain/site"
 import { useProgress } from "@/hooks/use-progress"
 import { joinLabelParts } from "@/lib/accessibility"
 
-const CARD_WIDTH = 264
+const CARD_WIDTH = 280
 const CARD_GAP = 12
 
 interface StyleCardProps {

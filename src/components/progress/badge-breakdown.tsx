@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { FeatureChips } from "@/components/learn/feature-chips"
+import { SiteSlots } from "@/components/progress/site-slots"
 import { StyleBars } from "@/components/progress/style-bars"
 import { VisitedStatesMap } from "@/components/progress/visited-states-map"
 import { SectionHeader } from "@/components/ui/section-header"
@@ -37,9 +38,11 @@ function SeenFeatures(): ReactElement {
   return <FeatureChips title="What you’ve seen" featureIds={useSeenFeatureIds()} />
 }
 
-/** Shows what counts toward a badge that counts something other than sites. */
+/** Shows what counts toward `badge`. Renders nothing for a badge that requires a whole set. */
 export function BadgeBreakdown({ badge }: { badge: Badge }): ReactElement | null {
   switch (badge.rule) {
+    case "sites":
+      return <SiteSlots slotCount={badge.threshold} />
     case "states":
       return <VisitedStates />
     case "styles":

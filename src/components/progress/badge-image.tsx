@@ -18,7 +18,7 @@ export function BadgeImage({ status, className }: BadgeImageProps): ReactElement
   ) : (
     <Image
       source={getLockedBadgeImage(badgeId)}
-      className={mergeClasses("opacity-40 dark:opacity-30", className)}
+      className={mergeClasses("opacity-45 dark:opacity-35", className)}
     />
   )
 }

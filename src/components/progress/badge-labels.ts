@@ -1,4 +1,4 @@
-import { type BadgeStatus, isBadgeEarned } from "@/domain/badges"
+import { type BadgeStatus, getEarnedDate, isBadgeEarned } from "@/domain/badges"
 import { formatLongDate } from "@/domain/calendar-date"
 
 /** "7 of 10" */
@@ -10,6 +10,6 @@ export function formatBadgeCount({ count, targetCount }: BadgeStatus): string {
 export function getBadgeLabel(status: BadgeStatus): string {
   const { title } = status.badge
   return isBadgeEarned(status)
-    ? `${title}, earned ${formatLongDate(status.earnedDate)}`
+    ? `${title}, earned ${formatLongDate(getEarnedDate(status))}`
     : `${title}, locked, ${formatBadgeCount(status)}`
 }

@@ -6,7 +6,7 @@ import { formatBadgeCount } from "@/components/progress/badge-labels"
 import { CheckMark } from "@/components/ui/check-mark"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
-import { type BadgeStatus, isBadgeEarned } from "@/domain/badges"
+import { type BadgeStatus, getEarnedDate, isBadgeEarned } from "@/domain/badges"
 import { formatLongDate } from "@/domain/calendar-date"
 
 /** A badge's art and rule, with its date or how far along the user is. */
@@ -15,16 +15,16 @@ export function BadgeOverview({ status }: { status: BadgeStatus }): ReactElement
 
   return (
     <View className="items-center px-4">
-      <BadgeImage status={status} className="size-40" />
+      <BadgeImage status={status} className="size-36" />
       <Text role="heading" variant="display" className="mt-5 text-center">
         {badge.title}
       </Text>
-      <Text className="max-w-80 text-center text-muted-foreground">{badge.description}</Text>
+      <Text className="text-center text-muted-foreground">{badge.description}</Text>
       {isBadgeEarned(status) ? (
         <View className="mt-5 max-w-full flex-row items-center gap-2 rounded-3xl bg-card py-2 pr-4 pl-2">
           <CheckMark />
           <Text className="shrink text-sm font-medium">
-            {`Earned ${formatLongDate(status.earnedDate)}`}
+            {`Earned ${formatLongDate(getEarnedDate(status))}`}
           </Text>
         </View>
       ) : (

@@ -10,7 +10,7 @@ import { Icon } from "@/components/ui/icon"
 import { ScalePressable } from "@/components/ui/scale-pressable"
 import { SectionHeader } from "@/components/ui/section-header"
 import { Text } from "@/components/ui/text"
-import { type BadgeStatus, isBadgeEarned } from "@/domain/badges"
+import { type BadgeStatus, getEarnedDate, isBadgeEarned } from "@/domain/badges"
 import { formatShortDate } from "@/domain/calendar-date"
 import { useBadgeStatuses } from "@/hooks/use-badges"
 import { mergeClasses } from "@/lib/class-names"
@@ -26,13 +26,13 @@ function BadgeTile({ status, className }: BadgeTileProps): ReactElement {
     <ScalePressable
       aria-label={getBadgeLabel(status)}
       accessibilityHint="Opens the badge"
-      className={mergeClasses("items-center px-1", className)}
+      className={mergeClasses("items-center", className)}
       onPress={() => navigation.navigate("BadgeDetail", { badgeId: status.badge.id })}
     >
       <BadgeImage status={status} className="size-16" />
       <Text className="mt-1.5 text-xs font-medium">{status.badge.title}</Text>
       <Text variant="caption">
-        {isBadgeEarned(status) ? formatShortDate(status.earnedDate) : formatBadgeCount(status)}
+        {isBadgeEarned(status) ? formatShortDate(getEarnedDate(status)) : formatBadgeCount(status)}
       </Text>
     </ScalePressable>
   )
@@ -64,7 +64,7 @@ export function BadgeShelf(): ReactElement {
       {isExpanded ? (
         <View className="flex-row flex-wrap gap-y-4 px-2">
           {statuses.map((status) => (
-            <BadgeTile key={status.badge.id} status={status} className="min-w-[24%] grow" />
+            <BadgeTile key={status.badge.id} status={status} className="min-w-22 grow px-1" />
           ))}
         </View>
       ) : (
@@ -74,7 +74,7 @@ export function BadgeShelf(): ReactElement {
           contentContainerClassName="px-2"
         >
           {statuses.map((status) => (
-            <BadgeTile key={status.badge.id} status={status} className="min-w-21" />
+            <BadgeTile key={status.badge.id} status={status} className="min-w-21 px-1.5" />
           ))}
         </ScrollView>
       )}

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text"
 /** Invites a user without visits to log the first one. */
 export function FirstVisitCard(): ReactElement {
   return (
-    <View className="mx-4 mt-2 items-center rounded-xl bg-card px-4 pt-5 pb-4">
+    <View className="mx-4 my-2 items-center rounded-xl bg-card px-4 pt-5 pb-4">
       <View className="flex-row items-end">
         <View className="-mr-5 -rotate-8">
           <Image source={getStyleImage("prairie")} className="h-18 w-22 rounded-lg" />

@@ -30,7 +30,7 @@ export function ProgressSummary(): ReactElement {
           {caption}
         </Text>
       </View>
-      <View className="max-w-44 grow basis-24">
+      <View className="max-w-40 grow basis-24">
         <VisitedStatesMap stateCodes={visitedStateCodes} />
       </View>
     </View>

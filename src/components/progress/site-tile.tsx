@@ -31,7 +31,7 @@ export const SiteTile = memo(function SiteTile({ site, isVisited }: SiteTileProp
         recyclingKey={site.id}
         className={mergeClasses(
           "aspect-4/3 w-full rounded-lg",
-          !isVisited && "opacity-55 dark:opacity-30",
+          !isVisited && "opacity-60 dark:opacity-35",
         )}
       />
       {isVisited && <CheckMark className="absolute top-1.5 right-2.5" />}

@@ -22,6 +22,7 @@ export function VisitedStatesMap({ stateCodes }: { stateCodes: Set<StateCode> })
       accessible
       role="img"
       aria-label={`Map of visited states: ${formatStateNames(stateCodes) || "none yet"}`}
+      className="w-full"
       style={{ aspectRatio: width / height }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
