@@ -3,10 +3,7 @@ import { format } from "date-fns/format"
 import { toLocalNoon } from "@/domain/calendar-date"
 import { groupBy, indexById } from "@/domain/collections"
 import type { Site } from "@/domain/site"
-import { takeCharacters } from "@/domain/text"
 import { sortNewestFirst, type Visit } from "@/domain/visit"
-
-const PREVIEW_CHARACTERS = 200
 
 export interface JournalEntry {
   visit: Visit
@@ -46,9 +43,4 @@ export function insertMonthHeadings(entries: JournalEntry[]): JournalItem[] {
 /** Formats "2026-10" as "October 2026". */
 export function formatMonth(month: string): string {
   return format(toLocalNoon(`${month}-01`), "MMMM yyyy")
-}
-
-/** Returns the start of `notes` without line breaks, so that a row lays out little text. */
-export function getNotesPreview(notes: string): string {
-  return takeCharacters(notes.trim(), PREVIEW_CHARACTERS).replace(/\s+/g, " ")
 }

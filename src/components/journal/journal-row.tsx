@@ -10,7 +10,8 @@ import { Text } from "@/components/ui/text"
 import { PhotoImage } from "@/components/visits/photo-image"
 import { RatingStars } from "@/components/visits/rating-stars"
 import { formatLongDate, formatShortDate } from "@/domain/calendar-date"
-import { getNotesPreview, type JournalEntry } from "@/domain/journal"
+import { getNotesExcerpt } from "@/domain/card"
+import type { JournalEntry } from "@/domain/journal"
 import { formatCount } from "@/domain/text"
 import { joinLabelParts } from "@/lib/accessibility"
 
@@ -37,7 +38,7 @@ function VisitCover({ visit, site }: JournalEntry): ReactElement {
 /** A row that opens Visit detail. Memoized, because React Compiler does not cache list items. */
 export const JournalRow = memo(function JournalRow({ visit, site }: JournalEntry): ReactElement {
   const navigation = useNavigation()
-  const notesPreview = getNotesPreview(visit.notes)
+  const excerpt = getNotesExcerpt(visit.notes)
 
   return (
     <Pressable
@@ -47,7 +48,7 @@ export const JournalRow = memo(function JournalRow({ visit, site }: JournalEntry
         formatLongDate(visit.visitDate),
         formatCount(visit.rating, "star"),
         visit.photos.length > 0 && formatCount(visit.photos.length, "photo"),
-        notesPreview,
+        excerpt,
       )}
       accessibilityHint="Opens the visit"
       className="flex-row items-center gap-3.5 px-4 py-2.5 active:bg-card"
@@ -62,9 +63,9 @@ export const JournalRow = memo(function JournalRow({ visit, site }: JournalEntry
           <RatingStars rating={visit.rating} />
           <Text variant="secondary">{formatShortDate(visit.visitDate)}</Text>
         </View>
-        {notesPreview !== "" && (
+        {excerpt !== "" && (
           <Text numberOfLines={2} className="text-sm">
-            {notesPreview}
+            {excerpt}
           </Text>
         )}
       </View>
