@@ -3,8 +3,8 @@ import { createSearchText, splitQuery } from "@/domain/search-text"
 import type { Site } from "@/domain/site"
 import type { Visit } from "@/domain/visit"
 
-/** The number of entries with the longest notes that can be normalized in half a frame. */
-export const INDEX_BATCH_SIZE = 10
+/** Small enough for a batch of the longest notes to be normalized within half a frame. */
+export const INDEX_BATCH_SIZE = 6
 
 export interface JournalIndex {
   /** Normalizes `entries` ahead of a search, which would otherwise have to. */

@@ -15,7 +15,11 @@ export function useJournalEntries(): JournalEntry[] {
  * Indexes one batch per task, because normalizing hundreds of notes at once would block many
  * frames. Returns a function that cancels the remaining batches.
  */
-function scheduleIndexing(index: JournalIndex, entries: JournalEntry[]): () => void {
+function scheduleIndexing(
+  index: JournalIndex,
+  entries: JournalEntry[],
+  onComplete: () => void,
+): () => void {
   let timer = setTimeout(() => indexBatch(0))
 
   function indexBatch(startIndex: number): void {
@@ -23,14 +27,20 @@ function scheduleIndexing(index: JournalIndex, entries: JournalEntry[]): () => v
     index.addEntries(entries.slice(startIndex, endIndex))
     if (endIndex < entries.length) {
       timer = setTimeout(() => indexBatch(endIndex))
+    } else {
+      onComplete()
     }
   }
 
   return () => clearTimeout(timer)
 }
 
+/** Applies `query` once the initial indexing is complete, so that no keystroke has to finish it. */
 export function useJournalSearch(entries: JournalEntry[], query: string): JournalEntry[] {
   const [index] = useState(createJournalIndex)
-  useEffect(() => scheduleIndexing(index, entries), [index, entries])
-  return index.searchEntries(entries, query)
+  const [isIndexed, setIsIndexed] = useState(false)
+
+  useEffect(() => scheduleIndexing(index, entries, () => setIsIndexed(true)), [index, entries])
+
+  return isIndexed ? index.searchEntries(entries, query) : entries
 }
