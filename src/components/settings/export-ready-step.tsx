@@ -24,6 +24,7 @@ export function ExportReadyStep({ store, backup }: ExportReadyStepProps): ReactE
   const saveAction = useAsyncAction()
   const shareAction = useAsyncAction()
   const { showSuccess, showError } = useToasts()
+  const isComplete = backup.skippedPhotoCount === 0
 
   async function saveBackup(): Promise<void> {
     const { status } = await store.getState().saveBackup(backup)
@@ -41,9 +42,13 @@ export function ExportReadyStep({ store, backup }: ExportReadyStepProps): ReactE
 
   return (
     <StepLayout
-      drawing="success"
-      title="Your backup is ready"
-      message="One step left: put it somewhere safe, such as a cloud drive or your computer. Clerestory doesn’t keep it."
+      drawing={isComplete ? "success" : "backup"}
+      title={
+        isComplete
+          ? "Your backup is ready"
+          : `Ready, except for ${formatCount(backup.skippedPhotoCount, "photo")}`
+      }
+      message="Clerestory doesn’t keep the file, so save it to a cloud drive or your computer now."
       footer={
         <>
           {/* The iOS share sheet has Save to Files. Android's may have no equivalent. */}
@@ -67,7 +72,7 @@ export function ExportReadyStep({ store, backup }: ExportReadyStepProps): ReactE
         </>
       }
     >
-      {backup.skippedPhotoCount > 0 && (
+      {!isComplete && (
         <Banner
           icon={ImageOff}
           message={`The backup leaves out ${formatCount(backup.skippedPhotoCount, "missing or damaged photo")}. Everything else is in it.`}

@@ -23,7 +23,7 @@ export function ProgressStep({
     <StepLayout drawing="backup" title={title} message={message}>
       <View className="gap-3 px-10">
         <ProgressBar label={title} fraction={fraction} color="accent" />
-        <Text aria-hidden variant="secondary" className="text-center tabular-nums">
+        <Text aria-hidden variant="secondary" className="text-center">
           {fraction === 0 ? "Getting ready…" : `${Math.round(fraction * 100)}%`}
         </Text>
       </View>

@@ -23,7 +23,7 @@ export function StepLayout({
 
   return (
     <>
-      <ScrollView contentContainerClassName="grow justify-center pb-6">
+      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center pb-6">
         <View className="-mt-4 -mb-6">
           <EmptyState drawing={drawing} title={title} message={message} />
         </View>
