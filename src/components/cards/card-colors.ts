@@ -32,7 +32,7 @@ export const POSTER_GRADIENTS: Record<SiteStyle, Gradient> = {
   organic: ["#28503f", "#101f19"],
 }
 
-export const COLLECTION_GRADIENT: Gradient = ["#33291f", "#171310"]
+export const COLLECTION_GRADIENT: Gradient = ["#382c21", "#251d17"]
 
 export const UNVISITED_TINTS: Record<SiteStyle, string> = {
   prairie: "#3d2100",
