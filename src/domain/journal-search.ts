@@ -4,7 +4,7 @@ import type { Site } from "@/domain/site"
 import type { Visit } from "@/domain/visit"
 
 /** Small enough for a batch of the longest notes to be normalized within half a frame. */
-export const INDEX_BATCH_SIZE = 6
+export const INDEX_BATCH_SIZE = 4
 
 export interface JournalIndex {
   /** Normalizes `entries` ahead of a search, which would otherwise have to. */
