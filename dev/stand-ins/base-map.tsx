@@ -3,10 +3,12 @@ import type { ReactElement } from "react"
 import { Path, Svg } from "react-native-svg"
 
 import cityRows from "@/assets/data/us-cities.json"
+import { getPinSize } from "@/components/map/pin-geometry"
 import { StateOutlines } from "@/components/map/state-outlines"
+import type { MapPin } from "@/domain/map-pin"
 import { useIsDarkTheme } from "@/lib/theme"
 import { NEIGHBORING_LAND } from "@dev/stand-ins/neighboring-land"
-import type { Size } from "@dev/stand-ins/use-map-camera"
+import { projectCoordinates, type Size } from "@dev/stand-ins/use-map-camera"
 
 const LIGHT_COLORS = {
   water: "#cfe0ea",
@@ -25,8 +27,9 @@ const DARK_COLORS = {
 
 const GRID_STEP_DEGREES: Position = [0.016, 0.012]
 /** In points per radian. */
-const MIN_GRID_SCALE = 30_000
+const MIN_GRID_SCALE = 80_000
 const LABEL_CANDIDATE_COUNT = 40
+const LABEL_OFFSET = 13
 const LABEL_SIZE = { width: 96, height: 44 }
 
 type Position = [longitude: number, latitude: number]
@@ -68,7 +71,7 @@ function layOutLabels(projection: GeoProjection, size: Size): CityLabel[] {
 
   const labels: CityLabel[] = []
   for (const [name, , latitude, longitude] of candidates) {
-    const [x, y] = projection([longitude, latitude]) ?? [0, 0]
+    const { x, y } = projectCoordinates(projection, { latitude, longitude })
     const hasCollision = labels.some(
       (label) =>
         Math.abs(label.x - x) < LABEL_SIZE.width && Math.abs(label.y - y) < LABEL_SIZE.height,
@@ -80,15 +83,30 @@ function layOutLabels(projection: GeoProjection, size: Size): CityLabel[] {
   return labels
 }
 
-/** Land, water and city names from the bundled data, in place of map tiles. */
-export function BaseMap({
-  projection,
-  size,
-}: {
+function removeCoveredLabels(
+  labels: CityLabel[],
+  projection: GeoProjection,
+  pins: MapPin[],
+): CityLabel[] {
+  const { width, height } = getPinSize(true)
+  const pinTips = pins.map(({ coordinates }) => projectCoordinates(projection, coordinates))
+  return labels.filter(({ x, y }) =>
+    pinTips.every(
+      (tip) => Math.abs(tip.x - x) > width || tip.y < y + LABEL_OFFSET / 2 || tip.y > y + height,
+    ),
+  )
+}
+
+interface BaseMapProps {
   projection: GeoProjection
   size: Size
-}): ReactElement {
+  pins?: MapPin[]
+}
+
+/** Land, water and city names from the bundled data, in place of map tiles. */
+export function BaseMap({ projection, size, pins = [] }: BaseMapProps): ReactElement {
   const colors = useIsDarkTheme() ? DARK_COLORS : LIGHT_COLORS
+  const labels = removeCoveredLabels(layOutLabels(projection, size), projection, pins)
   const foreignLandPath = NEIGHBORING_LAND.map(
     (ring) => `M${ring.map(projection).join("L")}z`,
   ).join("")
@@ -97,10 +115,10 @@ export function BaseMap({
       <Path d={foreignLandPath} fill={colors.foreignLand} />
       <StateOutlines projection={projection} stroke={colors.border} getFill={() => colors.land} />
       <Path d={getGridPath(projection, size)} fill="none" stroke={colors.border} opacity={0.4} />
-      {layOutLabels(projection, size).map(({ name, x, y }) => (
+      {labels.map(({ name, x, y }) => (
         <g key={`${x},${y}`} transform={`translate(${x} ${y})`} fill={colors.label}>
           <circle r={1.5} />
-          <text y={13} textAnchor="middle" fontFamily="system-ui" fontSize={10}>
+          <text y={LABEL_OFFSET} textAnchor="middle" fontFamily="system-ui" fontSize={10}>
             {name}
           </text>
         </g>

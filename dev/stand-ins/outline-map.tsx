@@ -8,11 +8,11 @@ import type { Coordinates } from "@/domain/distance"
 import type { MapPin } from "@/domain/map-pin"
 import type { MapViewProps } from "@/services/map-view"
 import { BaseMap } from "@dev/stand-ins/base-map"
-import { getEventPoint, useMapCamera } from "@dev/stand-ins/use-map-camera"
+import { getEventPoint, projectCoordinates, useMapCamera } from "@dev/stand-ins/use-map-camera"
 
 function getPosition(projection: GeoProjection, coordinates: Coordinates): CSSProperties {
-  const [left, top] = projection([coordinates.longitude, coordinates.latitude]) ?? []
-  return { position: "absolute", left, top }
+  const { x, y } = projectCoordinates(projection, coordinates)
+  return { position: "absolute", left: x, top: y }
 }
 
 interface MarkerProps {
@@ -77,7 +77,7 @@ export function OutlineMap({
           onClick={handleClick}
           {...gestureHandlers}
         >
-          <BaseMap projection={projection} size={size} />
+          <BaseMap projection={projection} size={size} pins={pins} />
           {userPosition && (
             <div
               role="img"

@@ -1,6 +1,7 @@
 import { geoMercator, type GeoProjection } from "d3-geo"
 import { type DOMAttributes, type MouseEvent, useRef, useState } from "react"
 
+import type { Coordinates } from "@/domain/distance"
 import { getLongitudeScale, type MapRegion } from "@/domain/map-region"
 
 export interface Size {
@@ -38,6 +39,14 @@ function moveProjection(
     .center(projection.invert?.(from) ?? projection.center())
     .scale(Math.min(Math.max(projection.scale() * zoomFactor, MIN_SCALE), MAX_SCALE))
     .translate(to)
+}
+
+export function projectCoordinates(
+  projection: GeoProjection,
+  { latitude, longitude }: Coordinates,
+): { x: number; y: number } {
+  const [x, y] = projection([longitude, latitude]) ?? [0, 0]
+  return { x, y }
 }
 
 export function getEventPoint({ clientX, clientY, currentTarget }: MouseEvent): Point {

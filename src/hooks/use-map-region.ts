@@ -13,6 +13,8 @@ interface MapRegionState {
   targetRegion: MapRegion
   userPosition: Coordinates | null
   locationRequest: LocationRequest
+  /** Moves to the known position at once, and then to a fresh one. */
+  centerOnUser: () => void
 }
 
 /** Finds the user once permission is granted, and drops the position once it is revoked. */
@@ -30,16 +32,26 @@ export function useMapRegion(sites: Coordinates[]): MapRegionState {
   const { location: locationStore } = useStores()
   const userPosition = useLocation((state) => state.position)
   const [nearbyRegion, setNearbyRegion] = useState<MapRegion | null>(null)
-  const locationRequest = useLocationRequest((position) =>
-    setNearbyRegion(getNearbyRegion(position, sites)),
-  )
 
+  function showPosition(position: Coordinates): void {
+    setNearbyRegion(getNearbyRegion(position, sites))
+  }
+
+  const locationRequest = useLocationRequest(showPosition)
   useForegroundListener(useIsFocused(), () => void syncPosition(locationStore))
 
   // Only the first position moves the map unasked, and only if it would leave sites in view.
   if (!nearbyRegion && userPosition && isWithinUsBounds(userPosition)) {
-    setNearbyRegion(getNearbyRegion(userPosition, sites))
+    showPosition(userPosition)
   }
 
-  return { targetRegion: nearbyRegion ?? CONTINENTAL_US_REGION, userPosition, locationRequest }
+  function centerOnUser(): void {
+    if (userPosition) {
+      showPosition(userPosition)
+    }
+    locationRequest.startRequest()
+  }
+
+  const targetRegion = nearbyRegion ?? CONTINENTAL_US_REGION
+  return { targetRegion, userPosition, locationRequest, centerOnUser }
 }

@@ -5,7 +5,9 @@ import { BackHandler, Platform } from "react-native"
 import { findById } from "@/domain/collections"
 import { findOverlappingSites } from "@/domain/map-pin"
 import type { Site } from "@/domain/site"
+import { formatCount } from "@/domain/text"
 import { useServices } from "@/hooks/use-services"
+import { announceMessage } from "@/lib/accessibility"
 
 interface PinSelection {
   /** The pressed site, then those whose pins it overlaps. Empty while nothing is selected. */
@@ -38,8 +40,10 @@ export function usePinSelection(sites: Site[]): PinSelection {
   function selectPin(siteId: string, degreesPerPoint: number): void {
     const site = findById(sites, siteId)
     if (site) {
+      const selectedSites = findOverlappingSites(sites, site, degreesPerPoint)
       haptics.playSelection()
-      setSelection({ sites, selectedSites: findOverlappingSites(sites, site, degreesPerPoint) })
+      announceMessage(`${formatCount(selectedSites.length, "site")} here, shown below the map`)
+      setSelection({ sites, selectedSites })
       setActiveIndex(0)
     }
   }

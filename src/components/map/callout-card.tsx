@@ -1,5 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
+import { useWindowDimensions } from "react-native"
 
 import { STYLES } from "@/catalog/styles"
 import { getAccessLabel } from "@/components/sites/access-labels"
@@ -9,6 +10,9 @@ import { Icon } from "@/components/ui/icon"
 import { ScalePressable } from "@/components/ui/scale-pressable"
 import { formatCityAndState, type Site } from "@/domain/site"
 import { joinLabelParts } from "@/lib/accessibility"
+
+/** On a narrower screen, or with larger text, the text needs the trailing icon's space. */
+const MIN_WIDTH_FOR_ICON = 340
 
 interface CalloutCardProps {
   site: Site
@@ -24,6 +28,8 @@ export function CalloutCard({
   pageLabel,
   onPress,
 }: CalloutCardProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions()
+  const icon = isVisited ? <CheckMark /> : <Icon glyph={ChevronRight} color="muted-foreground" />
   const detail = pageLabel ?? getAccessLabel(site)
   return (
     <ScalePressable
@@ -39,7 +45,7 @@ export function CalloutCard({
       onPress={onPress}
     >
       <SiteSummary site={site} detail={detail} />
-      {isVisited ? <CheckMark /> : <Icon glyph={ChevronRight} color="muted-foreground" />}
+      {width / fontScale >= MIN_WIDTH_FOR_ICON && icon}
     </ScalePressable>
   )
 }

@@ -11,7 +11,7 @@ import { useVisitedSiteIds } from "@/hooks/use-sites"
 /** With the padding of a page, this makes up the screen's 16-point gutter. */
 const LIST_PADDING = 12
 /** Narrows the pages, so that the edge of the next card shows. */
-const NEXT_PAGE_INSET = 24
+const NEXT_PAGE_INSET = 16
 
 interface CalloutPagerProps {
   sites: Site[]

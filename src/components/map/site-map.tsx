@@ -25,7 +25,7 @@ export function SiteMap({ MapView }: { MapView: ComponentType<MapViewProps> }): 
   const filterTop = useSafeAreaInsets().top + FILTER_MARGIN
   const sites = useMapSites()
   const pins = useMapPins(sites)
-  const { targetRegion, userPosition, locationRequest } = useMapRegion(sites)
+  const { targetRegion, userPosition, locationRequest, centerOnUser } = useMapRegion(sites)
   const { selectedSites, activeIndex, setActiveIndex, selectPin, clearSelection } =
     usePinSelection(sites)
 
@@ -60,7 +60,7 @@ export function SiteMap({ MapView }: { MapView: ComponentType<MapViewProps> }): 
             icon={LocateFixed}
             variant="elevated"
             isBusy={locationRequest.isPending}
-            onPress={locationRequest.startRequest}
+            onPress={centerOnUser}
           />
         </View>
         {selectedSites.length > 0 && (

@@ -32,36 +32,42 @@ export function PickerMap({ coordinates, onChange }: PickerMapProps): ReactEleme
     onChange(newCoordinates)
   }
 
+  const locateButton = (
+    <Button
+      label="Use my location"
+      icon={LocateFixed}
+      variant="secondary"
+      size="compact"
+      className="mx-4 self-center border border-border bg-elevated shadow-md"
+      isBusy={locationRequest.isPending}
+      onPress={locationRequest.startRequest}
+    />
+  )
+
   return (
     <>
       <View className="flex-1 overflow-hidden border-y border-border">
         {MapView ? (
-          <MapView
-            targetRegion={targetRegion}
-            activePin={coordinates ? createDroppedPin(coordinates) : undefined}
-            onMapPress={dropPin}
-            onPinDragEnd={dropPin}
-          />
+          <>
+            <MapView
+              targetRegion={targetRegion}
+              activePin={coordinates ? createDroppedPin(coordinates) : undefined}
+              onMapPress={dropPin}
+              onPinDragEnd={dropPin}
+            />
+            <MapControls>{locateButton}</MapControls>
+          </>
         ) : (
-          <ScrollView contentContainerClassName="grow pb-12">
+          <ScrollView contentContainerClassName="grow">
             <EmptyState
               drawing="map-unavailable"
               title="The map isn’t available"
               message="Search for a city, paste coordinates or use your location."
-            />
+            >
+              {locateButton}
+            </EmptyState>
           </ScrollView>
         )}
-        <MapControls>
-          <Button
-            label="Use my location"
-            icon={LocateFixed}
-            variant="secondary"
-            size="compact"
-            className="mx-4 self-center border border-border bg-elevated shadow-md"
-            isBusy={locationRequest.isPending}
-            onPress={locationRequest.startRequest}
-          />
-        </MapControls>
         <View className="absolute inset-x-0 top-0">
           <MapFailureBanner request={locationRequest} consequence="You can search instead." />
         </View>
