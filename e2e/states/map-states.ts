@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 
 import { openSite, pressButton } from "../support/actions"
+import { waitForAnimations } from "../support/device"
 import {
   openLocationPicker,
   pressPin,
@@ -15,6 +16,7 @@ async function zoomToGreatLakes(page: Page) {
   const pinTip = { x: 24, y: 47 }
   await page.getByRole("button", { name: "Robie House," }).hover({ force: true, position: pinTip })
   await page.mouse.wheel(0, -1250)
+  await waitForAnimations(page)
 }
 
 async function editWilleyHouse(page: Page) {
