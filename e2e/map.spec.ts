@@ -10,7 +10,7 @@ test("a press on the edge of the next callout brings it into view", async ({ pag
   await nextCallout.dispatchEvent("click")
 
   await expect(nextCallout).toBeInViewport({ ratio: 1 })
-  await expect(page.locator("[aria-current=true]")).toHaveAccessibleName(/Home and Studio/)
+  await expect(page.locator("[aria-current=true]")).toHaveAccessibleName(/Heurtley House/)
 })
 
 test("a pin dropped at the center of the country is in Kansas", async ({ page }) => {
