@@ -3,6 +3,7 @@ import { renderContactSheet } from "./assets/contact-sheet"
 import { renderIllustrations } from "./assets/illustrations"
 import { renderPins } from "./assets/pins"
 import { writeStateOutlines } from "./assets/state-outlines"
+import { writeStatePaths } from "./assets/state-paths"
 
 async function generateAssets(): Promise<void> {
   await renderIllustrations()
@@ -10,6 +11,7 @@ async function generateAssets(): Promise<void> {
   await renderPins()
   await renderContactSheet()
   await writeStateOutlines()
+  await writeStatePaths()
 }
 
 void generateAssets()
