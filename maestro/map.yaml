@@ -1,0 +1,20 @@
+# Not yet run on a device. An Android build needs a Maps key.
+appId: app.clerestory.guide
+---
+# Silverton, Oregon, where the Gordon House has no neighboring pin.
+- setLocation:
+    latitude: 45.005
+    longitude: -122.783
+- launchApp:
+    clearState: true
+    permissions:
+      all: allow
+- tapOn: Show my location
+- tapOn: Prairie
+- assertNotVisible: Gordon House, Usonian.*
+- tapOn: Usonian
+- tapOn: Gordon House, Usonian.*
+- tapOn: Gordon House, Silverton.*
+- assertVisible: Log visit
+- tapOn: Back
+- assertVisible: Gordon House, Usonian.*
