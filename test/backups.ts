@@ -81,7 +81,7 @@ export async function openInstallation(data: Partial<UserData> = {}) {
   }
 }
 
-export function readAppFile({ fileSystem }: Services, filePath: FilePath) {
+function readAppFile({ fileSystem }: Services, filePath: FilePath) {
   return readFileSync(new URL(fileSystem.getUri(filePath)))
 }
 
