@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
+import { LiveText } from "@/components/ui/live-text"
 import { SectionHeader } from "@/components/ui/section-header"
 import { Text } from "@/components/ui/text"
 import type { Corridor, CorridorEntry } from "@/domain/corridor"
@@ -20,9 +21,9 @@ export function InsideHeading({ editor, corridor, entries }: InsideHeadingProps)
   const { isSelected, toggleSelection } = useStopSelection(editor, siteIds)
   return (
     <View className="flex-row flex-wrap items-center justify-between pt-3">
-      <Text role="heading" aria-live="polite" variant="heading" className="shrink pl-4">
+      <LiveText role="heading" variant="heading" className="pl-4">
         {`${formatCount(entries.length, "site")} ${corridor.destination ? "on the way" : "nearby"}`}
-      </Text>
+      </LiveText>
       <Button
         label={isSelected ? "Clear" : "Select all"}
         variant="ghost"
