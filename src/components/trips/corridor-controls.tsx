@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useDeferredValue } from "react"
 import { View } from "react-native"
 
 import { describeCorridor } from "@/components/trips/corridor-labels"
@@ -8,6 +8,7 @@ import { MapFrame } from "@/components/trips/map-frame"
 import { SegmentedControl } from "@/components/ui/segmented-control"
 import { Text } from "@/components/ui/text"
 import type { Corridor } from "@/domain/corridor"
+import type { Size } from "@/domain/route-projection"
 import type { Site } from "@/domain/site"
 import { CORRIDOR_RADII_MILES } from "@/domain/trip"
 import type { TripEditorStore } from "@/stores/trip-editor-store"
@@ -23,6 +24,14 @@ interface CorridorControlsProps {
 }
 
 export function CorridorControls({ editor, corridor, sites }: CorridorControlsProps): ReactElement {
+  // Projecting the state outlines takes more than a frame, so the controls and list update first.
+  const mapCorridor = useDeferredValue(corridor)
+  const mapSites = useDeferredValue(sites)
+
+  function renderMap(size: Size): ReactElement {
+    return <CorridorMap {...size} editor={editor} corridor={mapCorridor} sites={mapSites} />
+  }
+
   return (
     <View className="gap-3 pt-2">
       <EndpointFields editor={editor} />
@@ -40,13 +49,7 @@ export function CorridorControls({ editor, corridor, sites }: CorridorControlsPr
         </Text>
       </View>
       {sites.length > 0 && (
-        <MapFrame
-          label="Map of the sites listed below"
-          height={MAP_HEIGHT}
-          renderMap={(size) => (
-            <CorridorMap {...size} editor={editor} corridor={corridor} sites={sites} />
-          )}
-        />
+        <MapFrame label="Map of the sites listed below" height={MAP_HEIGHT} renderMap={renderMap} />
       )}
     </View>
   )
