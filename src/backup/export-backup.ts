@@ -8,6 +8,7 @@ import {
   type LocalState,
   MAX_VALUE_LENGTH,
   SCHEMA_VERSION,
+  type SectionRecord,
 } from "@/backup/format"
 import { flattenData } from "@/backup/records"
 import type { Task } from "@/backup/task"
@@ -69,7 +70,7 @@ function stringifyUnclosed(members: object): string {
   return JSON.stringify(members).slice(0, -1)
 }
 
-/** Holds one photo in memory at a time. Returns the number of photos written. */
+/** Returns the number of photos written. */
 async function writePhotos(
   fileSystem: FileSystem,
   photos: BackupRecords["photos"],
@@ -78,17 +79,8 @@ async function writePhotos(
 ): Promise<number> {
   let writtenCount = 0
   for (const [index, photo] of photos.entries()) {
-    const { id, visitId, order } = photo
-    const path = getPhotoPath(photo)
-    const byteLength = fileSystem.getByteLength(path) ?? 0
-    const prefix = `${stringifyUnclosed({ id, visitId, order, byteLength })},"jpegBase64":"`
-    const recordLength = prefix.length + getBase64Length(byteLength) + PHOTO_SUFFIX.length
-
-    if (recordLength <= MAX_VALUE_LENGTH && isCompleteJpeg(fileSystem, path)) {
-      writeText(`${writtenCount === 0 ? "" : ","}\n${prefix}`)
-      // Base64 needs no escaping, so it is neither stringified nor concatenated.
-      writeText(await fileSystem.readBase64(path))
-      writeText(PHOTO_SUFFIX)
+    const separator = writtenCount === 0 ? "\n" : ",\n"
+    if (await writePhoto(fileSystem, photo, separator, writeText)) {
       writtenCount += 1
     }
     if (task.shouldYield()) {
@@ -96,6 +88,32 @@ async function writePhotos(
     }
   }
   return writtenCount
+}
+
+/**
+ * Returns false, and writes nothing, if an import would reject the photo. As a separate call, this
+ * releases each photo's base64 before the next is read; a loop's frame would keep it alive.
+ */
+async function writePhoto(
+  fileSystem: FileSystem,
+  photo: SectionRecord["photos"],
+  separator: string,
+  writeText: WriteText,
+): Promise<boolean> {
+  const { id, visitId, order } = photo
+  const path = getPhotoPath(photo)
+  const byteLength = fileSystem.getByteLength(path) ?? 0
+  const prefix = `${stringifyUnclosed({ id, visitId, order, byteLength })},"jpegBase64":"`
+  const recordLength = prefix.length + getBase64Length(byteLength) + PHOTO_SUFFIX.length
+  if (recordLength > MAX_VALUE_LENGTH || !isCompleteJpeg(fileSystem, path)) {
+    return false
+  }
+
+  writeText(`${separator}${prefix}`)
+  // Base64 needs no escaping, so it is neither stringified nor concatenated.
+  writeText(await fileSystem.readBase64(path))
+  writeText(PHOTO_SUFFIX)
+  return true
 }
 
 /** Returns the length of the file in bytes. */
