@@ -2,12 +2,11 @@ import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
 import Route from "lucide-react-native/icons/route"
 import type { ReactElement } from "react"
-import { ScrollView, View } from "react-native"
+import { View } from "react-native"
 
 import { NearMeStatus } from "@/components/sites/near-me-status"
-import { NoSitesFound } from "@/components/sites/no-sites-found"
-import { SiteList } from "@/components/sites/site-list"
 import { SiteListToolbar } from "@/components/sites/site-list-toolbar"
+import { SiteResults } from "@/components/sites/site-results"
 import { StyleFilter } from "@/components/sites/style-filter"
 import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
@@ -18,7 +17,8 @@ import { useFilters } from "@/hooks/use-stores"
 
 export function SitesScreen(): ReactElement {
   const navigation = useNavigation()
-  const { query, setQuery, selectedStyles, statusFilter } = useFilters((state) => state)
+  const query = useFilters((state) => state.query)
+  const setQuery = useFilters((state) => state.setQuery)
   const sortState = useSiteSort()
   const { sort, selectSort } = sortState
   const entries = useSiteList(sort)
@@ -48,17 +48,7 @@ export function SitesScreen(): ReactElement {
       <StyleFilter />
       <SiteListToolbar siteCount={entries.length} sort={sort} onSortChange={selectSort} />
       <NearMeStatus {...sortState} />
-      {entries.length > 0 ? (
-        <SiteList
-          entries={entries}
-          hasStateHeadings={sort === "state"}
-          scrollResetKey={JSON.stringify([query, selectedStyles, statusFilter, sort])}
-        />
-      ) : (
-        <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
-          <NoSitesFound />
-        </ScrollView>
-      )}
+      <SiteResults entries={entries} sort={sort} />
     </Screen>
   )
 }

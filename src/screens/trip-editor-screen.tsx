@@ -1,5 +1,5 @@
 import { StackActions } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useDeferredValue, useState } from "react"
 import { useStore } from "zustand"
 
 import { CorridorList } from "@/components/trips/corridor-list"
@@ -25,6 +25,8 @@ export function TripEditorScreen({ route }: RootScreenProps<"TripEditor">): Reac
   const saveTrip = useUserData((state) => state.saveTrip)
   const [editor] = useState(() => createTripEditorStore(savedTrip))
   const corridor = useCorridor(editor)
+  // Drawing the map and the rows takes longer than a frame, so the controls update first.
+  const deferredCorridor = useDeferredValue(corridor)
   const hasChanges = useStore(editor, (state) => state.hasChanges)
   const guard = useUnsavedChangesGuard(hasChanges)
   const { isRunning: isSaving, runAction } = useAsyncAction()
@@ -47,7 +49,7 @@ export function TripEditorScreen({ route }: RootScreenProps<"TripEditor">): Reac
     >
       {corridor ? (
         <>
-          <CorridorList editor={editor} corridor={corridor} />
+          <CorridorList editor={editor} corridor={deferredCorridor ?? corridor} />
           <SaveTripBar
             editor={editor}
             isBusy={isSaving || guard.isLeaving}

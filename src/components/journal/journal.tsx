@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useDeferredValue, useState } from "react"
 import { ScrollView, View } from "react-native"
 
 import { JournalList } from "@/components/journal/journal-list"
@@ -11,7 +11,8 @@ import { useJournalEntries, useJournalSearch } from "@/hooks/use-journal"
 
 function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactElement {
   const [query, setQuery] = useState("")
-  const matchingEntries = useJournalSearch(entries, query)
+  const deferredQuery = useDeferredValue(query)
+  const matchingEntries = useJournalSearch(entries, deferredQuery)
 
   return (
     <>
@@ -24,7 +25,7 @@ function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactEleme
         />
       </View>
       {matchingEntries.length > 0 ? (
-        <JournalList entries={matchingEntries} query={query} />
+        <JournalList entries={matchingEntries} query={deferredQuery} />
       ) : (
         <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
           <EmptyState

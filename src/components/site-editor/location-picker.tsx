@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useDeferredValue, useState } from "react"
 import { Keyboard, View } from "react-native"
 
 import { LocationResults } from "@/components/site-editor/location-results"
@@ -26,7 +26,7 @@ export function LocationPicker({
   const [location, setLocation] = useState<PickedLocation | null>(
     initialCoordinates && { coordinates: initialCoordinates },
   )
-  const trimmedQuery = query.trim()
+  const deferredQuery = useDeferredValue(query.trim())
 
   function movePin(newLocation: PickedLocation): void {
     haptics.playSelection()
@@ -46,7 +46,7 @@ export function LocationPicker({
           onChangeText={setQuery}
         />
       </View>
-      {trimmedQuery === "" ? (
+      {deferredQuery === "" ? (
         <>
           <PickerMap
             coordinates={location?.coordinates ?? null}
@@ -60,7 +60,7 @@ export function LocationPicker({
           />
         </>
       ) : (
-        <LocationResults query={trimmedQuery} onSelect={movePin} />
+        <LocationResults query={deferredQuery} onSelect={movePin} />
       )}
     </>
   )

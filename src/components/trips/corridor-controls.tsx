@@ -1,5 +1,6 @@
-import { type ReactElement, useDeferredValue } from "react"
+import type { ReactElement } from "react"
 import { View } from "react-native"
+import { useStore } from "zustand"
 
 import { describeCorridor } from "@/components/trips/corridor-labels"
 import { CorridorMap } from "@/components/trips/corridor-map"
@@ -24,12 +25,10 @@ interface CorridorControlsProps {
 }
 
 export function CorridorControls({ editor, corridor, sites }: CorridorControlsProps): ReactElement {
-  // Projecting the state outlines takes more than a frame, so the controls and list update first.
-  const mapCorridor = useDeferredValue(corridor)
-  const mapSites = useDeferredValue(sites)
+  const radiusMiles = useStore(editor, (state) => state.draft.corridorRadiusMiles)
 
   function renderMap(size: Size): ReactElement {
-    return <CorridorMap {...size} editor={editor} corridor={mapCorridor} sites={mapSites} />
+    return <CorridorMap {...size} editor={editor} corridor={corridor} sites={sites} />
   }
 
   return (
@@ -39,7 +38,7 @@ export function CorridorControls({ editor, corridor, sites }: CorridorControlsPr
         <SegmentedControl
           label="How far to look"
           options={RADIUS_OPTIONS}
-          value={corridor.corridorRadiusMiles}
+          value={radiusMiles}
           onChange={(corridorRadiusMiles) =>
             editor.getState().updateCorridor({ corridorRadiusMiles })
           }

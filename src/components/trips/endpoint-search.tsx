@@ -1,7 +1,14 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import Landmark from "lucide-react-native/icons/landmark"
 import MapPin from "lucide-react-native/icons/map-pin"
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from "react"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
@@ -37,10 +44,11 @@ interface EndpointSearchProps {
 
 export function EndpointSearch({ onSelect, children }: EndpointSearchProps): ReactElement {
   const [query, setQuery] = useState("")
-  const items = useResultItems(query)
+  const deferredQuery = useDeferredValue(query.trim())
+  const items = useResultItems(deferredQuery)
   const listRef = useRef<FlashListRef<ResultItem>>(null)
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query])
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [deferredQuery])
 
   function renderItem({ item }: { item: ResultItem }): ReactElement {
     if (typeof item === "string") {
@@ -85,7 +93,7 @@ export function EndpointSearch({ onSelect, children }: EndpointSearchProps): Rea
         data={items}
         renderItem={renderItem}
         getItemType={(item) => (typeof item === "string" ? "heading" : "result")}
-        ListHeaderComponent={query.trim() === "" ? <>{children}</> : null}
+        ListHeaderComponent={deferredQuery === "" ? <>{children}</> : null}
         ListEmptyComponent={
           <EmptyState
             drawing="no-results"
