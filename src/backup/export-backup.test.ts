@@ -113,7 +113,7 @@ it("fails, and keeps no file, when a write is silently partial", async () => {
   const { openWriter } = services.fileSystem
   jest.spyOn(services.fileSystem, "openWriter").mockImplementation((path) => {
     const writer = openWriter(path)
-    return { ...writer, write: (bytes) => writer.write(bytes.subarray(0, 100)) }
+    return { ...writer, write: (bytes: Uint8Array) => writer.write(bytes.subarray(0, 100)) }
   })
 
   await expect(exportFile()).rejects.toThrow(StorageFullError)

@@ -135,8 +135,9 @@ it("ignores the hardware Back button during the commit", async () => {
   const connection = await services.openDatabase()
   connection.executeScript = addDelay(connection.executeScript)
   await pressButton(user, "Import")
+  const event = { type: "hardwareBackPress", timeStamp: 0 }
 
-  await act(async () => addBackListener.mock.calls.forEach(([, listener]) => listener()))
+  await act(async () => addBackListener.mock.calls.forEach(([, listener]) => listener(event)))
   await advanceTime(DELAY_MS * 2)
 
   expect(screen.getByText("Import complete")).toBeOnTheScreen()
