@@ -7,10 +7,9 @@ import { useServices } from "@/hooks/use-services"
 import { useToasts } from "@/hooks/use-toasts"
 import type { PickResult } from "@/services/photo-picker"
 import { StorageFullError } from "@/services/storage-full-error"
-import type { VisitEditorStore } from "@/stores/visit-editor-store"
+import type { PhotoSource, VisitEditorStore } from "@/stores/visit-editor-store"
 
 interface PhotoPickerActions {
-  isPicking: boolean
   addFromCamera: () => void
   addFromLibrary: () => void
 }
@@ -19,7 +18,7 @@ interface PhotoPickerActions {
 export function usePhotoPicker(editor: VisitEditorStore): PhotoPickerActions {
   const { photoPicker } = useServices()
   const { showError, showFailure, showPermissionError } = useToasts()
-  const { isRunning, runAction } = useAsyncAction()
+  const { runAction } = useAsyncAction()
 
   function getRemainingCount(): number {
     return MAX_PHOTOS_PER_VISIT - editor.getState().draft.photos.length
@@ -46,24 +45,27 @@ export function usePhotoPicker(editor: VisitEditorStore): PhotoPickerActions {
     }
   }
 
-  function pickPhotos(failureTitle: string, openPicker: () => Promise<PickResult>): void {
+  function pickPhotos(
+    source: PhotoSource,
+    failureTitle: string,
+    openPicker: () => Promise<PickResult>,
+  ): void {
     runAction(failureTitle, async () =>
-      addPickResult(await editor.getState().keepDraftDuring(openPicker)),
+      addPickResult(await editor.getState().runPicker(source, openPicker)),
     )
   }
 
   const recoverPendingPhotos = useEffectEvent(() => {
     if (editor.getState().isRestored) {
-      pickPhotos("Couldn’t recover your last photo", photoPicker.getPendingResult)
+      pickPhotos("camera", "Couldn’t recover your last photo", photoPicker.getPendingResult)
     }
   })
   useEffect(() => recoverPendingPhotos(), [])
 
   return {
-    isPicking: isRunning,
-    addFromCamera: () => pickPhotos("Couldn’t open the camera", photoPicker.takePhoto),
+    addFromCamera: () => pickPhotos("camera", "Couldn’t open the camera", photoPicker.takePhoto),
     addFromLibrary: () =>
-      pickPhotos("Couldn’t open your photos", () =>
+      pickPhotos("library", "Couldn’t open your photos", () =>
         photoPicker.pickFromLibrary(getRemainingCount()),
       ),
   }

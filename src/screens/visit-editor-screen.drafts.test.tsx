@@ -106,3 +106,16 @@ it("warns when the draft cannot be stored", async () => {
 
   expect(screen.getByRole("alert")).toHaveTextContent(/This draft isn’t being kept/)
 })
+
+it("restores the last stored draft with its photo files after a failed write", async () => {
+  const { user, services } = await renderRatedVisit()
+  await addPhotos(user, services, createPickedPhotos(2))
+  const connection = await services.openDatabase()
+  jest.spyOn(connection, "runStatement").mockRejectedValueOnce(new Error("disk I/O error"))
+  await pressButton(user, "Remove photo 1")
+
+  await restartApp(services)
+
+  expect(screen.getByText("2 of 10")).toBeOnTheScreen()
+  expect(listPhotoFiles(services)).toHaveLength(2)
+})

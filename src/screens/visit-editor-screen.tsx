@@ -27,7 +27,10 @@ export function VisitEditorScreen({ route }: RootScreenProps<"VisitEditor">): Re
   const site = useSite(route.params.siteId)
   const [editor] = useState(() => createVisitEditorStore(services, userData, route.params))
   const hasChanges = useStore(editor, (state) => state.hasChanges)
-  const isAddingPhotos = useStore(editor, (state) => state.pendingPhotoCount > 0)
+  const isAddingPhotos = useStore(
+    editor,
+    (state) => state.pickingSource !== null || state.pendingPhotoCount > 0,
+  )
   const guard = useUnsavedChangesGuard(hasChanges || isAddingPhotos)
   const { isRunning: isSaving, runAction } = useAsyncAction()
   const { showSuccess, showError } = useToasts()

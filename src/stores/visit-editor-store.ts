@@ -15,10 +15,12 @@ import {
 } from "@/domain/visit-draft"
 import type { VisitFields } from "@/domain/visit-validation"
 import { discardPhotos, storePhoto } from "@/files/photo-files"
-import type { PickedPhoto } from "@/services/photo-picker"
+import type { PickedPhoto, PickResult } from "@/services/photo-picker"
 import type { Services } from "@/services/services"
 import type { UserDataStore } from "@/stores/user-data/user-data-store"
 import type { SaveVisitResult } from "@/stores/user-data/visit-actions"
+
+export type PhotoSource = "camera" | "library"
 
 export interface VisitEditorState {
   draft: VisitDraft
@@ -27,6 +29,8 @@ export interface VisitEditorState {
   hasChanges: boolean
   /** Whether the latest write of the draft failed, so that a kill would lose changes. */
   hasAutosaveFailed: boolean
+  /** A pick outlasts the system's picker, which closes before it has downloaded cloud photos. */
+  pickingSource: PhotoSource | null
   /** Photos that have been picked and are waiting to be resized. */
   pendingPhotoCount: number
   errors: FieldErrors<VisitFields>
@@ -34,8 +38,8 @@ export interface VisitEditorState {
   setVisitDate: (visitDate: CalendarDate) => void
   setNotes: (notes: string) => void
   toggleFeature: (featureId: string) => void
-  /** Stores even an unchanged draft while `task` runs, as Android may kill the app behind a picker. */
-  keepDraftDuring: <Result>(task: () => Promise<Result>) => Promise<Result>
+  /** Stores even an unchanged draft meanwhile, as Android may kill the app behind a picker. */
+  runPicker: (source: PhotoSource, openPicker: () => Promise<PickResult>) => Promise<PickResult>
   /** Adds every photo that it can. Resolves to one error for each photo that failed. */
   addPhotos: (pickedPhotos: PickedPhoto[]) => Promise<unknown[]>
   removePhoto: (photo: VisitPhoto) => void
@@ -95,6 +99,9 @@ export function createVisitEditorStore(
     }
 
     async function addPhoto({ uri, exifDateTime }: PickedPhoto): Promise<void> {
+      if (isClosed) {
+        return
+      }
       const photo = {
         ...(await storePhoto(services, uri)),
         captureDate: parseExifDate(exifDateTime),
@@ -111,6 +118,7 @@ export function createVisitEditorStore(
       isRestored: storedDraft !== undefined,
       hasChanges: storedDraft !== undefined,
       hasAutosaveFailed: false,
+      pickingSource: null,
       pendingPhotoCount: 0,
       errors: {},
 
@@ -122,9 +130,16 @@ export function createVisitEditorStore(
       removePhoto: (photo) => void updateDraft({ photos: getOtherPhotos(photo) }),
       setCoverPhoto: (photo) => void updateDraft({ photos: [photo, ...getOtherPhotos(photo)] }),
 
-      keepDraftDuring: async (task) => {
+      runPicker: async (source, openPicker) => {
+        set({ pickingSource: source })
         await saveDraft(get().draft).catch(() => set({ hasAutosaveFailed: true }))
-        return task().finally(() => updateDraft({}))
+        try {
+          return await openPicker()
+        } finally {
+          // Deletes the stored draft again if it has no changes.
+          await updateDraft({})
+          set({ pickingSource: null })
+        }
       },
 
       addPhotos: async (pickedPhotos) => {

@@ -63,18 +63,29 @@ export function PendingPhotosTile({ pendingCount }: { pendingCount: number }): R
 interface AddPhotoTileProps {
   label: string
   icon: IconGlyph
+  /** Shows a spinner in place of the icon. */
+  isBusy: boolean
   disabled: boolean
   onPress: () => void
 }
 
-export function AddPhotoTile({ label, icon, ...pressableProps }: AddPhotoTileProps): ReactElement {
+export function AddPhotoTile({
+  label,
+  icon,
+  isBusy,
+  ...pressableProps
+}: AddPhotoTileProps): ReactElement {
   return (
     <View className="w-1/3 grow p-1">
       <ScalePressable
+        aria-label={label}
+        aria-busy={isBusy}
         className="grow items-center justify-center gap-1 rounded-lg bg-card py-4"
         {...pressableProps}
       >
-        <Icon glyph={icon} size={22} />
+        <View className="h-5.5 justify-center">
+          {isBusy ? <Spinner label="Loading photos" /> : <Icon glyph={icon} size={22} />}
+        </View>
         <Text variant="secondary" numberOfLines={1}>
           {label}
         </Text>

@@ -16,9 +16,10 @@ import type { VisitEditorStore } from "@/stores/visit-editor-store"
 
 export function PhotosField({ editor }: { editor: VisitEditorStore }): ReactElement {
   const photos = useStore(editor, (state) => state.draft.photos)
+  const pickingSource = useStore(editor, (state) => state.pickingSource)
   const pendingCount = useStore(editor, (state) => state.pendingPhotoCount)
   const { removePhoto, setCoverPhoto } = editor.getState()
-  const { isPicking, addFromCamera, addFromLibrary } = usePhotoPicker(editor)
+  const { addFromCamera, addFromLibrary } = usePhotoPicker(editor)
   const [selectedPhoto, setSelectedPhoto] = useState<VisitPhoto | null>(null)
 
   return (
@@ -40,13 +41,15 @@ export function PhotosField({ editor }: { editor: VisitEditorStore }): ReactElem
             <AddPhotoTile
               label="Camera"
               icon={Camera}
-              disabled={isPicking}
+              isBusy={pickingSource === "camera"}
+              disabled={pickingSource !== null}
               onPress={addFromCamera}
             />
             <AddPhotoTile
               label="Library"
               icon={Images}
-              disabled={isPicking}
+              isBusy={pickingSource === "library"}
+              disabled={pickingSource !== null}
               onPress={addFromLibrary}
             />
           </>
