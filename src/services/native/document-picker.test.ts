@@ -3,16 +3,22 @@ import { Directory } from "expo-file-system"
 import { Platform } from "react-native"
 
 import { documentPicker } from "@/services/native/document-picker"
+import { StorageFullError } from "@/services/storage-full-error"
 
 const FILE_URI = "file:///cache/backup.json"
 const ASSET = { uri: "content://documents/1", name: "backup.json", lastModified: 0 }
 
 const mockCopyFile = jest.fn()
+const mockDirectory = { uri: "content://tree/downloads", list: jest.fn().mockReturnValue([]) }
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
 jest.mock("expo-file-system", () => ({
-  Directory: { pickDirectoryAsync: jest.fn(async () => ({ uri: "content://tree/downloads" })) },
-  File: jest.fn((uri) => ({ copy: (...args: unknown[]) => mockCopyFile(uri, ...args) })),
+  Directory: { pickDirectoryAsync: jest.fn(async () => mockDirectory) },
+  File: jest.fn((uri) => ({
+    name: "backup.json",
+    copy: (...args: unknown[]) => mockCopyFile(uri, ...args),
+  })),
+  Paths: { availableDiskSpace: 128_000_000 },
 }))
 
 describe("pickDocument", () => {
@@ -47,7 +53,7 @@ describe("saveToDirectory", () => {
   it("copies the file into the picked directory, without the overwrite option", async () => {
     expect(await documentPicker.saveToDirectory(FILE_URI)).toEqual({ status: "saved" })
 
-    expect(mockCopyFile).toHaveBeenCalledWith(FILE_URI, { uri: "content://tree/downloads" })
+    expect(mockCopyFile).toHaveBeenCalledWith(FILE_URI, mockDirectory)
   })
 
   it("reports a dismissed picker as canceled", async () => {
@@ -70,5 +76,23 @@ describe("saveToDirectory", () => {
     mockCopyFile.mockRejectedValueOnce(new Error("EIO"))
 
     await expect(documentPicker.saveToDirectory(FILE_URI)).rejects.toThrow("EIO")
+  })
+
+  it("recognizes a full disk", async () => {
+    mockCopyFile.mockRejectedValueOnce(new Error("write failed: ENOSPC (No space left on device)"))
+
+    await expect(documentPicker.saveToDirectory(FILE_URI)).rejects.toThrow(StorageFullError)
+  })
+
+  it("deletes the partial file of a failed copy, and no other", async () => {
+    const otherFile = { name: "older-backup.json", delete: jest.fn() }
+    const partialFile = { name: "backup.json", delete: jest.fn() }
+    mockDirectory.list.mockReturnValueOnce([otherFile, partialFile])
+    mockCopyFile.mockRejectedValueOnce(new Error("EIO"))
+
+    await expect(documentPicker.saveToDirectory(FILE_URI)).rejects.toThrow("EIO")
+
+    expect(partialFile.delete).toHaveBeenCalled()
+    expect(otherFile.delete).not.toHaveBeenCalled()
   })
 })

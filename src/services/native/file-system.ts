@@ -1,12 +1,7 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system"
 
 import type { FilePath, FileSystem } from "@/services/file-system"
-import { StorageFullError } from "@/services/storage-full-error"
-
-/** Android's text for ENOSPC. A failed write through a file handle omits the code itself. */
-const FULL_DISK_MESSAGE = "No space left on device"
-/** iOS reports a full disk in localized text, so a failed write is judged by the free space. */
-const FULL_DISK_THRESHOLD_BYTES = 20_000_000
+import { translateWriteError } from "@/services/native/write-error"
 
 // Both end with a slash.
 const DOCUMENTS_URI = Paths.document.uri
@@ -23,15 +18,6 @@ function prepareDestination(path: FilePath): File {
   const file = new File(getUri(path))
   file.parentDirectory.create({ intermediates: true, idempotent: true })
   return file
-}
-
-function translateWriteError(error: unknown, path: FilePath): unknown {
-  const availableBytes = Paths.availableDiskSpace ?? Infinity
-  if (String(error).includes(FULL_DISK_MESSAGE) || availableBytes < FULL_DISK_THRESHOLD_BYTES) {
-    const message = `Writing path=${path} failed with availableBytes=${availableBytes}`
-    return new StorageFullError(message, { cause: error })
-  }
-  return error
 }
 
 function runWrite<Result>(path: FilePath, write: () => Result): Result {
