@@ -1,6 +1,7 @@
 import * as v from "valibot"
 
 import { type CalendarDate, isCalendarDate } from "@/domain/calendar-date"
+import { storableTextSchema } from "@/domain/storable-text"
 import { formatInteger, isWithinLength } from "@/domain/text"
 import { type ValidationResult, validateFields } from "@/domain/validation"
 import { MAX_NOTES_CHARACTERS, MIN_VISIT_DATE, RATINGS, type Visit } from "@/domain/visit"
@@ -23,7 +24,7 @@ export function createVisitFieldsSchema(
       v.maxValue(maxVisitDate, "The date can’t be in the future."),
     ),
     notes: v.pipe(
-      v.string(),
+      storableTextSchema,
       v.check((notes) => isWithinLength(notes, MAX_NOTES_CHARACTERS), NOTES_TOO_LONG_MESSAGE),
     ),
   })

@@ -108,6 +108,14 @@ it("keeps both photos when two visits use one photo id", async () => {
   expect(stored.visits.map((visit) => visit.photos.length)).toEqual([1, 1])
 })
 
+it("stores the notes that follow a null character", async () => {
+  const { services, importFile } = await openInstallation()
+
+  await importFile(buildBackupText({ visits: [buildVisitRecord({ notes: "Brick\0 and glass" })] }))
+
+  expect((await readStoredData(services)).visits).toMatchObject([{ notes: "Brick and glass" }])
+})
+
 it("awards a badge that the merged data earns", async () => {
   const { stores, importFile } = await openInstallation()
 

@@ -53,6 +53,14 @@ it("stores no visit when its badge cannot be stored", async () => {
   expect(getState().visits).toEqual([])
 })
 
+it("stores the notes that follow a null character", async () => {
+  const { services, getState } = await openStore()
+
+  await getState().saveVisit({ ...RATED_DRAFT, notes: "Brick\0 and glass" })
+
+  expect((await readStoredData(services)).visits).toMatchObject([{ notes: "Brick and glass" }])
+})
+
 it("advances updatedAt even when the clock is behind it", async () => {
   const visit = buildVisit({ updatedAt: "2030-01-01T00:00:00.000Z" })
   const { getState } = await openStore({ visits: [visit] })
