@@ -99,8 +99,12 @@ export const RECORD_SCHEMAS: {
   customSites: v.object({
     ...metadataEntries,
     ...customSiteFieldsSchema.entries,
-    typicalFeatureIds: createIdListSchema(featureIdSchema),
-    isCustom: v.literal(true, "It should be true."),
+    // Many JSON encoders omit a null or default value.
+    city: v.optional(customSiteFieldsSchema.entries.city, ""),
+    yearCompleted: v.optional(customSiteFieldsSchema.entries.yearCompleted, null),
+    description: v.optional(customSiteFieldsSchema.entries.description, ""),
+    typicalFeatureIds: v.optional(createIdListSchema(featureIdSchema), []),
+    isCustom: v.optional(v.literal(true, "It should be true."), true),
   }),
   visits: v.intersect([
     v.object({ ...metadataEntries, siteId: idSchema, visitDate: dateTextSchema }),
@@ -113,7 +117,7 @@ export const RECORD_SCHEMAS: {
     ...metadataEntries,
     name: tripNameSchema,
     origin: endpointSchema,
-    destination: v.nullable(endpointSchema),
+    destination: v.nullish(endpointSchema, null),
     corridorRadiusMiles: createChoiceSchema(CORRIDOR_RADII_MILES),
     siteIds: v.pipe(
       createIdListSchema(idSchema),

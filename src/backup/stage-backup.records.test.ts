@@ -67,6 +67,22 @@ it.each([
   expect(await getRejection(members)).toMatchObject({ reason: "invalid-value", explanation })
 })
 
+it.each<["customSites" | "trips", string, unknown]>([
+  ["customSites", "city", ""],
+  ["customSites", "yearCompleted", null],
+  ["customSites", "description", ""],
+  ["customSites", "typicalFeatureIds", []],
+  ["customSites", "isCustom", true],
+  ["trips", "destination", null],
+])("reads a record in %s without %s as %j", async (section, field, expectedValue) => {
+  const { stageFile } = await openInstallation()
+  const record = { ...VALID_RECORDS[section], [field]: undefined }
+
+  const { changes } = await stageFile(buildBackupText({ [section]: [record] }))
+
+  expect(changes[section]).toEqual([{ ...record, [field]: expectedValue }])
+})
+
 it("shortens a long value in its explanation", async () => {
   const { explanation } = await getRecordRejection("visits", { notes: "x".repeat(2001) })
 
