@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@/domain/calendar-date"
 import { MIN_VISIT_DATE, type Visit, type VisitPhoto } from "@/domain/visit"
 
-export interface DraftPhoto extends VisitPhoto {
+interface DraftPhoto extends VisitPhoto {
   /** From the EXIF data of a photo that was added in this draft. */
   captureDate?: CalendarDate
 }

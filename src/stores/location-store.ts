@@ -11,9 +11,7 @@ const LAST_KNOWN_MAX_AGE_MS = 30 * 60_000
 /** "timeout" also stands for a provider error: either way, the remedy is to try again. */
 export type LocationFailure = "undetermined" | "denied" | "services-off" | "timeout"
 
-export type LocationResult =
-  | { status: "found"; position: Coordinates }
-  | { status: LocationFailure }
+type LocationResult = { status: "found"; position: Coordinates } | { status: LocationFailure }
 
 export interface LocationState {
   permission: LocationPermission

@@ -22,7 +22,7 @@ import type { SaveVisitResult } from "@/stores/user-data/visit-actions"
 
 export type PhotoSource = "camera" | "library"
 
-export interface VisitEditorState {
+interface VisitEditorState {
   draft: VisitDraft
   /** Whether the editor opened with a stored draft. */
   isRestored: boolean
