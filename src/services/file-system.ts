@@ -21,7 +21,7 @@ export interface FileSystem {
   getAvailableBytes: () => number | null
   /** Returns null if the file does not exist. */
   getByteLength: (path: FilePath) => number | null
-  /** Omits subdirectories. Returns an empty array if the directory does not exist. */
+  /** Includes subdirectories. Returns an empty array if the directory does not exist. */
   listFileNames: (directoryPath: FilePath) => string[]
   copyFromUri: (sourceUri: string, path: FilePath) => Promise<void>
   moveFromUri: (sourceUri: string, path: FilePath) => Promise<void>

@@ -52,11 +52,18 @@ describe("a missing path", () => {
   })
 })
 
-it("omits subdirectories from a listing", () => {
+it("lists a directory's files by name", () => {
   fileSystem.writeBase64("documents/photos/a.jpg", btoa("a"))
-  fileSystem.writeBase64("documents/photos/nested/b.jpg", btoa("b"))
 
   expect(fileSystem.listFileNames("documents/photos")).toEqual(["a.jpg"])
+})
+
+it("never deletes a directory", () => {
+  fileSystem.writeBase64("documents/photos/nested/b.jpg", btoa("b"))
+
+  fileSystem.deleteFile("documents/photos/nested")
+
+  expect(fileSystem.getByteLength("documents/photos/nested/b.jpg")).toBe(1)
 })
 
 describe.each(["copyFromUri", "moveFromUri"] as const)("%s", (method) => {

@@ -51,13 +51,7 @@ export const fileSystem: FileSystem = {
   },
 
   // Directory.list() parses two URLs for each name, which takes seconds for thousands of photos.
-  listFileNames: (directoryPath) => {
-    const directoryUri = getUri(directoryPath)
-    const entryNames = new Directory(directoryUri).info().files ?? []
-    return entryNames.filter(
-      (name) => !Paths.info(directoryUri, encodeURIComponent(name)).isDirectory,
-    )
-  },
+  listFileNames: (directoryPath) => new Directory(getUri(directoryPath)).info().files ?? [],
 
   copyFromUri: (sourceUri, path) => transferFile("copy", sourceUri, path),
 
