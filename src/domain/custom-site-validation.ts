@@ -1,6 +1,7 @@
 import * as v from "valibot"
 
 import { SITE_STYLES } from "@/domain/site"
+import { storableTextSchema } from "@/domain/storable-text"
 import { countCharacters, formatInteger, isWithinLength } from "@/domain/text"
 import { STATE_CODES } from "@/domain/us-states"
 
@@ -15,7 +16,7 @@ const YEAR_MESSAGE = `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}.`
 
 function createTextSchema(fieldName: string, maxCharacters: number): v.GenericSchema<string> {
   return v.pipe(
-    v.string(),
+    storableTextSchema,
     v.trim(),
     v.check(
       (text) => isWithinLength(text, maxCharacters),

@@ -1,5 +1,6 @@
 import * as v from "valibot"
 
+import { storableTextSchema } from "@/domain/storable-text"
 import { isWithinLength } from "@/domain/text"
 import { MAX_TRIP_NAME_CHARACTERS, type Trip } from "@/domain/trip"
 import { type ValidationResult, validateFields } from "@/domain/validation"
@@ -8,7 +9,7 @@ export type TripNameFields = Pick<Trip, "name">
 
 /** The rules for a trip's name, shared by the rename form and the backup import. */
 export const tripNameSchema = v.pipe(
-  v.string(),
+  storableTextSchema,
   v.trim(),
   v.nonEmpty("Give the trip a name."),
   v.check(

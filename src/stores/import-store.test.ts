@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs"
 
 import { createDraftFromVisit } from "@/domain/visit-draft"
-import { buildPhotos, buildVisit } from "@dev/scenarios/records"
+import { buildCustomSite, buildPhotos, buildTrip, buildVisit } from "@dev/scenarios/records"
 import { SAMPLE_DATA } from "@dev/scenarios/sample-data"
 import {
   buildBackupText,
@@ -108,12 +108,16 @@ it("keeps both photos when two visits use one photo id", async () => {
   expect(stored.visits.map((visit) => visit.photos.length)).toEqual([1, 1])
 })
 
-it("stores the notes that follow a null character", async () => {
+it.each([
+  ["visits", "notes", buildVisitRecord()],
+  ["customSites", "name", buildCustomSite()],
+  ["trips", "name", buildTrip()],
+])("stores the text that follows a null character in %s", async (section, field, record) => {
   const { services, importFile } = await openInstallation()
 
-  await importFile(buildBackupText({ visits: [buildVisitRecord({ notes: "Brick\0 and glass" })] }))
+  await importFile(buildBackupText({ [section]: [{ ...record, [field]: "\0Brick" }] }))
 
-  expect((await readStoredData(services)).visits).toMatchObject([{ notes: "Brick and glass" }])
+  expect(await readStoredData(services)).toMatchObject({ [section]: [{ [field]: "Brick" }] })
 })
 
 it("awards a badge that the merged data earns", async () => {
