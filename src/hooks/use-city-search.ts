@@ -4,9 +4,14 @@ import { useStore } from "zustand"
 import { type City, searchCities } from "@/domain/city-search"
 import { useStores } from "@/hooks/use-stores"
 
-/** Searches the gazetteer, which loads when the first component that calls this mounts. */
+/** Loads the gazetteer when the caller mounts, so that no keystroke has to. */
+export function useCityPreload(): void {
+  const { cities } = useStores()
+  useEffect(() => cities.getState().loadCities(), [cities])
+}
+
 export function useCitySearch(query: string): City[] {
-  const { cityIndex, loadCities } = useStore(useStores().cities)
-  useEffect(() => loadCities(), [loadCities])
+  useCityPreload()
+  const cityIndex = useStore(useStores().cities, (state) => state.cityIndex)
   return searchCities(cityIndex, query)
 }

@@ -8,6 +8,7 @@ import { SearchField } from "@/components/ui/search-field"
 import { formatCoordinates } from "@/domain/coordinate-text"
 import type { PickedLocation } from "@/domain/custom-site-form"
 import type { Coordinates } from "@/domain/distance"
+import { useCityPreload } from "@/hooks/use-city-search"
 import { useServices } from "@/hooks/use-services"
 import { announceMessage } from "@/lib/accessibility"
 
@@ -27,6 +28,7 @@ export function LocationPicker({
     initialCoordinates && { coordinates: initialCoordinates },
   )
   const deferredQuery = useDeferredValue(query.trim())
+  useCityPreload()
 
   function movePin(newLocation: PickedLocation): void {
     haptics.playSelection()

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
-import type { ReactElement } from "react"
+import { type ReactElement, useDeferredValue } from "react"
 import { useStore } from "zustand"
 
 import { CorridorControls } from "@/components/trips/corridor-controls"
@@ -23,7 +23,7 @@ interface CorridorListProps {
 /** The corridor's controls, the stops that it no longer contains, and then the sites in it. */
 export function CorridorList({ editor, corridor }: CorridorListProps): ReactElement {
   const { insideEntries, outsideEntries } = useCorridorSearch(corridor)
-  const retainedSiteIds = useStore(editor, (state) => state.retainedSiteIds)
+  const retainedSiteIds = useDeferredValue(useStore(editor, (state) => state.retainedSiteIds))
   const visitedSiteIds = useVisitedSiteIds()
   const bookmarkedSiteIds = useBookmarkedSiteIds()
 

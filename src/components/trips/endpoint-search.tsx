@@ -1,40 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import Landmark from "lucide-react-native/icons/landmark"
-import MapPin from "lucide-react-native/icons/map-pin"
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from "react"
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react"
 import { View } from "react-native"
 
-import { Button } from "@/components/ui/button"
-import { EmptyState } from "@/components/ui/empty-state"
-import { ListItem } from "@/components/ui/list-item"
+import { EndpointResults } from "@/components/trips/endpoint-results"
 import { SearchField } from "@/components/ui/search-field"
-import { Text } from "@/components/ui/text"
-import type { City } from "@/domain/city-search"
-import { formatCityAndState, type Site } from "@/domain/site"
-import { searchSites } from "@/domain/site-search"
 import type { TripEndpoint } from "@/domain/trip"
-import { createCityEndpoint, createSiteEndpoint } from "@/domain/trip-endpoint"
-import { useCitySearch } from "@/hooks/use-city-search"
-import { useSiteIndex } from "@/hooks/use-site-list"
-
-/** A string is a section heading. */
-type ResultItem = City | Site | string
-
-function useResultItems(query: string): ResultItem[] {
-  const cities = useCitySearch(query)
-  const sites = searchSites(useSiteIndex(), query).map((entry) => entry.site)
-  return [
-    ...(cities.length > 0 ? ["Cities", ...cities] : []),
-    ...(sites.length > 0 ? ["Sites", ...sites] : []),
-  ]
-}
 
 interface EndpointSearchProps {
   onSelect: (endpoint: TripEndpoint) => void
@@ -45,37 +14,6 @@ interface EndpointSearchProps {
 export function EndpointSearch({ onSelect, children }: EndpointSearchProps): ReactElement {
   const [query, setQuery] = useState("")
   const deferredQuery = useDeferredValue(query.trim())
-  const items = useResultItems(deferredQuery)
-  const listRef = useRef<FlashListRef<ResultItem>>(null)
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [deferredQuery])
-
-  function renderItem({ item }: { item: ResultItem }): ReactElement {
-    if (typeof item === "string") {
-      return (
-        <Text role="heading" variant="secondary" className="px-4 pt-3 pb-1 font-medium">
-          {item}
-        </Text>
-      )
-    }
-    if ("id" in item) {
-      return (
-        <ListItem
-          icon={Landmark}
-          title={item.name}
-          description={formatCityAndState(item)}
-          onPress={() => onSelect(createSiteEndpoint(item))}
-        />
-      )
-    }
-    return (
-      <ListItem
-        icon={MapPin}
-        title={formatCityAndState({ city: item.name, stateCode: item.stateCode })}
-        onPress={() => onSelect(createCityEndpoint(item))}
-      />
-    )
-  }
 
   return (
     <>
@@ -88,25 +26,9 @@ export function EndpointSearch({ onSelect, children }: EndpointSearchProps): Rea
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        getItemType={(item) => (typeof item === "string" ? "heading" : "result")}
-        ListHeaderComponent={deferredQuery === "" ? <>{children}</> : null}
-        ListEmptyComponent={
-          <EmptyState
-            drawing="no-results"
-            title="Nothing matches"
-            message="Check the spelling, or try a larger town nearby."
-          >
-            <Button label="Show all choices" variant="secondary" onPress={() => setQuery("")} />
-          </EmptyState>
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
+      <EndpointResults query={deferredQuery} onSelect={onSelect} onClearQuery={() => setQuery("")}>
+        {children}
+      </EndpointResults>
     </>
   )
 }
