@@ -1,7 +1,7 @@
 import { useEffect } from "react"
 import { useStore } from "zustand"
 
-import { type City, searchCities } from "@/domain/city-search"
+import { type City, type CityEntry, searchCities } from "@/domain/city-search"
 import { useStores } from "@/hooks/use-stores"
 
 /** Loads the gazetteer when the caller mounts, so that no keystroke has to. */
@@ -10,8 +10,11 @@ export function useCityPreload(): void {
   useEffect(() => cities.getState().loadCities(), [cities])
 }
 
-export function useCitySearch(query: string): City[] {
+export function useCityIndex(): CityEntry[] {
   useCityPreload()
-  const cityIndex = useStore(useStores().cities, (state) => state.cityIndex)
-  return searchCities(cityIndex, query)
+  return useStore(useStores().cities, (state) => state.cityIndex)
+}
+
+export function useCitySearch(query: string): City[] {
+  return searchCities(useCityIndex(), query)
 }

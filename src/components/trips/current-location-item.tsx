@@ -5,31 +5,36 @@ import { LocationFailureBanner } from "@/components/location/location-failure-ba
 import { ListItem } from "@/components/ui/list-item"
 import { Spinner } from "@/components/ui/spinner"
 import type { TripEndpoint } from "@/domain/trip"
-import { usePositionEndpoint } from "@/hooks/use-position-endpoint"
+import { createPositionEndpoint } from "@/domain/trip-endpoint"
+import { useCityIndex } from "@/hooks/use-city-search"
+import { useLocationRequest } from "@/hooks/use-location-request"
 
 interface CurrentLocationItemProps {
   onSelect: (endpoint: TripEndpoint) => void
 }
 
 export function CurrentLocationItem({ onSelect }: CurrentLocationItemProps): ReactElement {
-  const { isLocating, failure, requestPosition, dismissFailure } = usePositionEndpoint(onSelect)
+  const cityIndex = useCityIndex()
+  const { isPending, failure, startRequest, clearFailure } = useLocationRequest((position) =>
+    onSelect(createPositionEndpoint(position, cityIndex)),
+  )
   return (
     <>
       <ListItem
         icon={LocateFixed}
-        title={isLocating ? "Finding your location…" : "Current location"}
-        aria-busy={isLocating}
-        disabled={isLocating}
-        trailing={isLocating && <Spinner label="Locating" />}
-        onPress={requestPosition}
+        title={isPending ? "Finding your location…" : "Current location"}
+        aria-busy={isPending}
+        disabled={isPending}
+        trailing={isPending && <Spinner label="Locating" />}
+        onPress={startRequest}
       />
       {failure && (
         <LocationFailureBanner
           failure={failure}
           consequence="You can search for a city instead."
           className="mx-4 border border-border"
-          onRetry={requestPosition}
-          onDismiss={dismissFailure}
+          onRetry={startRequest}
+          onDismiss={clearFailure}
         />
       )}
     </>
