@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { type ReactElement, useEffect, useRef } from "react"
+import { type ReactElement, useDeferredValue, useEffect, useRef } from "react"
 
 import { SiteRow } from "@/components/sites/site-row"
 import { SectionHeader } from "@/components/ui/section-header"
@@ -38,8 +38,9 @@ export function SiteList({
   hasStateHeadings,
   scrollResetKey,
 }: SiteListProps): ReactElement {
-  const visitedSiteIds = useVisitedSiteIds()
-  const bookmarkedSiteIds = useBookmarkedSiteIds()
+  // Both change only while another screen covers this list.
+  const visitedSiteIds = useDeferredValue(useVisitedSiteIds())
+  const bookmarkedSiteIds = useDeferredValue(useBookmarkedSiteIds())
   const listRef = useRef<FlashListRef<SiteListItem>>(null)
 
   useScrollToTop(listRef)

@@ -3,15 +3,41 @@ import { ScrollView, View } from "react-native"
 
 import { StyleChip } from "@/components/sites/style-chip"
 import { Chip } from "@/components/ui/chip"
-import { SITE_STYLES } from "@/domain/site"
+import { SITE_STYLES, type SiteStyle } from "@/domain/site"
 import { useFilters } from "@/hooks/use-stores"
 
-/** The style chips that the Map and Sites tabs share. */
-export function StyleFilter({ isElevated }: { isElevated?: boolean }): ReactElement {
-  const selectedStyles = useFilters((state) => state.selectedStyles)
-  const toggleStyle = useFilters((state) => state.toggleStyle)
-  const clearStyles = useFilters((state) => state.clearStyles)
+interface StyleFilterProps {
+  isElevated?: boolean
+}
 
+function AllStylesChip(props: StyleFilterProps): ReactElement {
+  const isSelected = useFilters((state) => state.selectedStyles.length === 0)
+  const clearStyles = useFilters((state) => state.clearStyles)
+  return (
+    <Chip role="checkbox" label="All" isSelected={isSelected} onPress={clearStyles} {...props} />
+  )
+}
+
+function StyleFilterChip({
+  style,
+  ...props
+}: StyleFilterProps & { style: SiteStyle }): ReactElement {
+  const isSelected = useFilters((state) => state.selectedStyles.includes(style))
+  const toggleStyle = useFilters((state) => state.toggleStyle)
+  return (
+    <StyleChip
+      role="checkbox"
+      style={style}
+      isSelected={isSelected}
+      onPress={() => toggleStyle(style)}
+      {...props}
+    />
+  )
+}
+
+/** The style chips that the Map and Sites tabs share. */
+export function StyleFilter(props: StyleFilterProps): ReactElement {
+  // The outer view stops the scroll view from growing vertically.
   return (
     <View>
       <ScrollView
@@ -20,22 +46,9 @@ export function StyleFilter({ isElevated }: { isElevated?: boolean }): ReactElem
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4"
       >
-        <Chip
-          role="checkbox"
-          label="All"
-          isSelected={selectedStyles.length === 0}
-          isElevated={isElevated}
-          onPress={clearStyles}
-        />
+        <AllStylesChip {...props} />
         {SITE_STYLES.map((style) => (
-          <StyleChip
-            key={style}
-            role="checkbox"
-            style={style}
-            isSelected={selectedStyles.includes(style)}
-            isElevated={isElevated}
-            onPress={() => toggleStyle(style)}
-          />
+          <StyleFilterChip key={style} style={style} {...props} />
         ))}
       </ScrollView>
     </View>
