@@ -1,15 +1,14 @@
 import { formatLongDate } from "@/domain/calendar-date"
+import { getNotesExcerpt } from "@/domain/notes-excerpt"
 import type { ImageSize } from "@/domain/photo"
 import type { Completion } from "@/domain/progress"
 import { normalizeText } from "@/domain/search-text"
 import { formatCityAndState, type Site, type SiteStyle } from "@/domain/site"
-import { takeCharacters } from "@/domain/text"
 import type { Visit } from "@/domain/visit"
 
 /** In pixels. */
 export const CARD_SIZE: ImageSize = { width: 1080, height: 1350 }
 
-const EXCERPT_CHARACTERS = 140
 const MAX_SLUG_LENGTH = 48
 
 export type CardLayout = "art-glass" | "poster"
@@ -33,13 +32,6 @@ export function getVisitCardContent(visit: Visit, site: Site): VisitCardContent 
     rating: visit.rating,
     excerpt: getNotesExcerpt(visit.notes),
   }
-}
-
-/** Returns the start of `notes` as one paragraph, with an ellipsis if it was truncated. */
-export function getNotesExcerpt(notes: string): string {
-  const paragraph = notes.trim().replace(/\s+/g, " ")
-  const excerpt = takeCharacters(paragraph, EXCERPT_CHARACTERS)
-  return excerpt === paragraph ? excerpt : `${excerpt.replace(/[ .,;:…]+$/, "")}…`
 }
 
 /** Returns null if a capture already has the size of a card. */
