@@ -23,6 +23,11 @@ export function useUnsavedChangesGuard(hasChanges: boolean): UnsavedChangesGuard
   const [allowedAction, setAllowedAction] = useState<NavigationAction | null>(null)
   const isBlocking = hasChanges && allowedAction === null
 
+  // The question lapses with the changes, so that the next edit does not ask it again.
+  if (!hasChanges && blockedAction) {
+    setBlockedAction(null)
+  }
+
   usePreventRemove(isBlocking, ({ data }) => setBlockedAction(data.action))
 
   useEffect(() => navigation.setOptions({ gestureEnabled: !isBlocking }), [navigation, isBlocking])
