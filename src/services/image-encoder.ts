@@ -1,6 +1,6 @@
 import type { ImageSize } from "@/domain/photo"
 
-export interface JpegOptions {
+interface JpegOptions {
   /** From 0 to 1. */
   quality: number
   /** Receives the size after EXIF rotation. An omitted side follows the aspect ratio. */

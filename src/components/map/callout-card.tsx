@@ -5,6 +5,7 @@ import { useWindowDimensions } from "react-native"
 import { STYLES } from "@/catalog/styles"
 import { getAccessLabel } from "@/components/sites/access-labels"
 import { SiteSummary } from "@/components/sites/site-summary"
+import { StyleLabel } from "@/components/sites/style-label"
 import { CheckMark } from "@/components/ui/check-mark"
 import { Icon } from "@/components/ui/icon"
 import { ScalePressable } from "@/components/ui/scale-pressable"
@@ -44,7 +45,9 @@ export function CalloutCard({
       className="grow flex-row items-center gap-1 rounded-2xl border border-border bg-elevated p-2.5 shadow-md"
       onPress={onPress}
     >
-      <SiteSummary site={site} detail={detail} />
+      <SiteSummary site={site}>
+        <StyleLabel style={site.style} detail={detail} />
+      </SiteSummary>
       {width / fontScale >= MIN_WIDTH_FOR_ICON && icon}
     </ScalePressable>
   )

@@ -39,7 +39,6 @@ export function AddressLookupItem({ query, onFound }: AddressLookupItemProps): R
       <ListItem
         icon={Globe}
         title="Look up as an address"
-        description="Needs an internet connection"
         trailing={isPending && <Spinner label="Looking up" />}
         disabled={isPending}
         onPress={startRequest}

@@ -6,6 +6,7 @@ import { STYLES } from "@/catalog/styles"
 import { getAccessLabel } from "@/components/sites/access-labels"
 import { SiteStatusMarks } from "@/components/sites/site-status-marks"
 import { SiteSummary } from "@/components/sites/site-summary"
+import { StyleLabel } from "@/components/sites/style-label"
 import { Text } from "@/components/ui/text"
 import { formatDistance } from "@/domain/distance"
 import { formatCityAndState, type Site } from "@/domain/site"
@@ -45,7 +46,9 @@ export const SiteRow = memo(function SiteRow({
       className="flex-row items-center gap-2 px-4 py-3 active:bg-card"
       onPress={() => navigation.navigate("SiteDetail", { siteId: site.id })}
     >
-      <SiteSummary site={site} detail={accessLabel} />
+      <SiteSummary site={site}>
+        <StyleLabel style={site.style} detail={accessLabel} />
+      </SiteSummary>
       <View className="items-end gap-1">
         {distance !== undefined && <Text variant="secondary">{distance}</Text>}
         <SiteStatusMarks isVisited={isVisited} isBookmarked={isBookmarked} />

@@ -1,20 +1,19 @@
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
 import { getSiteImage } from "@/catalog/images"
-import { StyleLabel } from "@/components/sites/style-label"
 import { Image } from "@/components/ui/image"
 import { Text } from "@/components/ui/text"
 import { formatCityAndState, type Site } from "@/domain/site"
 
 interface SiteSummaryProps {
   site: Site
-  /** Follows the style's name. */
-  detail: string
+  /** The lines below the city. */
+  children: ReactNode
 }
 
-/** A site's thumbnail, name, city and style: the content of any row or card that lists a site. */
-export function SiteSummary({ site, detail }: SiteSummaryProps): ReactElement {
+/** A site's thumbnail, name and city: the content of any row or card that lists a site. */
+export function SiteSummary({ site, children }: SiteSummaryProps): ReactElement {
   return (
     <View className="flex-1 flex-row items-center gap-3.5">
       <Image source={getSiteImage(site)} recyclingKey={site.id} className="h-17 w-22 rounded-lg" />
@@ -25,7 +24,7 @@ export function SiteSummary({ site, detail }: SiteSummaryProps): ReactElement {
         <Text variant="secondary" numberOfLines={2}>
           {formatCityAndState(site)}
         </Text>
-        <StyleLabel style={site.style} detail={detail} />
+        {children}
       </View>
     </View>
   )

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from "react"
-import { Pressable, View } from "react-native"
+import { Pressable } from "react-native"
 
-import { getSiteImage } from "@/catalog/images"
 import { getAccessLabel } from "@/components/sites/access-labels"
+import { SiteSummary } from "@/components/sites/site-summary"
 import { SiteStatusLabels } from "@/components/trips/site-status-labels"
 import { CheckboxIndicator } from "@/components/ui/check-mark"
-import { Image } from "@/components/ui/image"
 import { Text } from "@/components/ui/text"
 import { formatCityAndState, type Site } from "@/domain/site"
 import { useStopSelection } from "@/hooks/use-stop-selection"
@@ -43,22 +42,15 @@ export const CorridorSiteRow = memo(function CorridorSiteRow({
         isVisited && "visited",
         isBookmarked && "want to visit",
       )}
-      className="flex-row items-center gap-3.5 px-4 py-3 active:bg-card"
+      className="flex-row items-center gap-2 px-4 py-3 active:bg-card"
       onPress={toggleSelection}
     >
-      <Image source={getSiteImage(site)} recyclingKey={site.id} className="size-17 rounded-lg" />
-      <View className="flex-1">
-        <Text variant="title" numberOfLines={3}>
-          {site.name}
-        </Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {formatCityAndState(site)}
-        </Text>
+      <SiteSummary site={site}>
         <Text variant="secondary">
           <Text className="text-sm font-medium">{offsetLabel}</Text> · {accessLabel}
         </Text>
         <SiteStatusLabels isVisited={isVisited} isBookmarked={isBookmarked} />
-      </View>
+      </SiteSummary>
       <CheckboxIndicator isChecked={isSelected} />
     </Pressable>
   )

@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native"
 
 import { getAccessLabel } from "@/components/sites/access-labels"
 import { SiteSummary } from "@/components/sites/site-summary"
+import { StyleLabel } from "@/components/sites/style-label"
 import { StopBadge } from "@/components/trips/route-markers"
 import { LegRow, TimelineRow } from "@/components/trips/timeline-row"
 import { Button } from "@/components/ui/button"
@@ -62,7 +63,9 @@ export function StopRow({ stop }: { stop: ItineraryStop }): ReactElement {
       >
         <TimelineRow marker={<StopBadge text={String(stopNumber)} isDone={isDone} />}>
           <View className="flex-row py-2">
-            <SiteSummary site={site} detail={accessLabel} />
+            <SiteSummary site={site}>
+              <StyleLabel style={site.style} detail={accessLabel} />
+            </SiteSummary>
           </View>
         </TimelineRow>
       </Pressable>

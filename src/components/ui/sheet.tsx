@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/icon-button"
 import { Overlay } from "@/components/ui/overlay"
 import { Text } from "@/components/ui/text"
 
-const TOP_MARGIN = 24
+const TOP_MARGIN = 8
 const SLIDE_DURATION_MS = 200
 
 interface SheetProps {
