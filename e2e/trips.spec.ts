@@ -1,4 +1,4 @@
-import { openPreview, pressButton } from "./support/actions"
+import { openPreview, pressButton, reloadPreview } from "./support/actions"
 import { expect, test } from "./support/test"
 import { openTrips, planTrip, saveWithAllStops } from "./support/trip-actions"
 
@@ -9,7 +9,7 @@ test.beforeEach(async ({ page }) => {
 })
 
 test("a trip and its route map survive a reload", async ({ page }) => {
-  await page.reload()
+  await reloadPreview(page)
   await openTrips(page)
   await pressButton(page, /^Chicago to Pittsburgh, 13 stops/)
 

@@ -1,7 +1,14 @@
 import type { Page } from "@playwright/test"
 import sharp from "sharp"
 
-import { openPreview, openVisit, pickFiles, pressButton, startVisit } from "./support/actions"
+import {
+  openPreview,
+  openVisit,
+  pickFiles,
+  pressButton,
+  reloadPreview,
+  startVisit,
+} from "./support/actions"
 import { expect, test } from "./support/test"
 
 async function addPhoto(page: Page, width: number, height: number) {
@@ -27,7 +34,7 @@ test("a visit and its resized photo survive a reload", async ({ page }) => {
   await pressButton(page, "Save visit")
   await page.getByText("Badge earned").waitFor()
 
-  await page.reload()
+  await reloadPreview(page)
   await openVisit(page, "Robie House")
 
   await expect(page.getByText("Late sun").filter({ visible: true })).toBeVisible()

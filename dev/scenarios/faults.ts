@@ -18,6 +18,14 @@ export const FAULT_SCENARIOS: Record<string, Scenario> = {
     ...services,
     lookupAddress: () => new Promise(() => undefined),
   }),
+  "capture-pending": (services) => ({
+    ...services,
+    viewCapture: { captureJpeg: () => new Promise(() => undefined) },
+  }),
+  "pick-pending": (services) => ({
+    ...services,
+    photoPicker: { ...services.photoPicker, pickFromLibrary: () => new Promise(() => undefined) },
+  }),
   "camera-denied": (services) => ({
     ...services,
     photoPicker: { ...services.photoPicker, takePhoto: async () => ({ status: "denied" }) },

@@ -3,6 +3,7 @@ import { addDays } from "date-fns/addDays"
 import { BUILT_IN_SITES } from "@/catalog/sites"
 import { toCalendarDate, toLocalNoon } from "@/domain/calendar-date"
 import type { UserData } from "@/domain/user-data"
+import { createEmptyDraft } from "@/domain/visit-draft"
 import { buildCustomSite, buildPhotos, buildTrip, buildVisit } from "@dev/scenarios/records"
 
 export const SAMPLE_DATA: Partial<UserData> = {
@@ -61,6 +62,16 @@ export const SAMPLE_DATA: Partial<UserData> = {
     { siteId: "allen-house", createdAt: "2026-10-13T17:00:00.000Z" },
   ],
   trips: [buildTrip()],
+}
+
+export const SAMPLE_DRAFT: Partial<UserData> = {
+  drafts: [
+    {
+      ...createEmptyDraft("graycliff", "2026-07-18"),
+      rating: 4,
+      notes: "The lake shows right through the",
+    },
+  ],
 }
 
 const DAYS_BETWEEN_VISITS = 11

@@ -3,7 +3,7 @@ import { seedEdgeCases } from "@dev/scenarios/edge-cases"
 import { FAULT_SCENARIOS } from "@dev/scenarios/faults"
 import { generateUserData, TENFOLD_SIZE, USUAL_SIZE } from "@dev/scenarios/generated-data"
 import { LOCATION_SCENARIOS } from "@dev/scenarios/location"
-import { createCompleteCollection, SAMPLE_DATA } from "@dev/scenarios/sample-data"
+import { createCompleteCollection, SAMPLE_DATA, SAMPLE_DRAFT } from "@dev/scenarios/sample-data"
 import type { Scenario } from "@dev/scenarios/scenario"
 import { seedUserData } from "@dev/scenarios/seed-user-data"
 
@@ -14,10 +14,7 @@ const SCENARIOS: Record<string, Scenario> = {
   "60-visits": (services) => seedUserData(services, generateUserData(USUAL_SIZE)),
   "600-visits": (services) => seedUserData(services, generateUserData(TENFOLD_SIZE)),
   "edge-cases": seedEdgeCases,
-  "capture-pending": (services) => ({
-    ...services,
-    viewCapture: { captureJpeg: () => new Promise(() => undefined) },
-  }),
+  draft: (services) => seedUserData(services, SAMPLE_DRAFT),
   ...LOCATION_SCENARIOS,
   ...FAULT_SCENARIOS,
 }

@@ -36,6 +36,7 @@ async function confirmImport(page: Page, text: string) {
 }
 
 export const SETTINGS_STATES: ScreenState[] = [
+  { name: "settings-export-skipped", scenario: "edge-cases", open: startExport },
   { name: "settings", scenario: "some-visits", open: (page) => openTab(page, "Settings") },
   { name: "settings-empty", scenario: "empty", open: (page) => openTab(page, "Settings") },
   { name: "settings-privacy", scenario: "empty", open: (page) => openSettingsRow(page, "Privacy") },

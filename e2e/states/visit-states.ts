@@ -21,6 +21,16 @@ async function pressInVisitDetail(page: Page, buttonName: string) {
 
 export const VISIT_STATES: ScreenState[] = [
   {
+    name: "visit-editor-draft",
+    scenario: "draft",
+    open: (page) => page.getByText("Draft restored").waitFor(),
+  },
+  {
+    name: "visit-editor-picking",
+    scenario: "pick-pending",
+    open: (page) => pressInNewVisit(page, "Library"),
+  },
+  {
     name: "visit-editor-empty",
     scenario: "empty",
     open: (page) => startVisit(page, "Fallingwater"),

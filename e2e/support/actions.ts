@@ -8,6 +8,12 @@ export async function openPreview(page: Page, scenario?: string) {
   await page.locator("#root [role]").first().waitFor()
 }
 
+export async function reloadPreview(page: Page) {
+  // The preview saves files in the background, one at a time under this lock.
+  await page.evaluate(() => navigator.locks.request("files", () => undefined))
+  await page.reload()
+}
+
 export async function openTab(page: Page, tabName: string) {
   await page.getByRole("tab", { name: tabName }).click()
 }

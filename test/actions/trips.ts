@@ -1,3 +1,5 @@
+import assert from "node:assert"
+
 import { screen } from "@testing-library/react-native"
 
 import type { UserData } from "@/domain/user-data"
@@ -39,6 +41,7 @@ export async function searchForEndpoint(user: User, query: string) {
 export async function selectSearchResult(user: User, title: string) {
   await searchForEndpoint(user, title)
   const [firstResult] = sortByListOrder(screen.getAllByText(title))
+  assert(firstResult)
   await user.press(firstResult)
 }
 
