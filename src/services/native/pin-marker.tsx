@@ -11,6 +11,8 @@ import { useIsDarkTheme } from "@/lib/theme"
 
 const IMAGES_BY_ID: Record<string, number> = PIN_IMAGES
 const TIP_ANCHOR = { x: 0.5, y: 1 }
+/** iOS raises the zIndex of the pressed marker by 999, and the active one must cover it. */
+const ACTIVE_Z_INDEX = 1000
 
 interface PinMarkerProps {
   pin: MapPin
@@ -25,7 +27,7 @@ export function PinMarker({ pin, isActive = false, onDragEnd }: PinMarkerProps):
     identifier: pin.id,
     coordinate: pin.coordinates,
     accessibilityLabel: pin.label,
-    zIndex: isActive ? 1 : 0,
+    zIndex: isActive ? ACTIVE_Z_INDEX : 0,
     draggable: onDragEnd !== undefined,
     onDragEnd: ({ nativeEvent }) => onDragEnd?.(nativeEvent.coordinate),
   }
