@@ -80,4 +80,22 @@ describe("getLocationChanges", () => {
       stateCode: "IA",
     })
   })
+
+  it("ignores the chosen city after the pin has crossed a state line", () => {
+    const city = {
+      name: "Washington",
+      stateCode: "DC",
+      latitude: 38.895,
+      longitude: -77.036,
+    } as const
+    const bethesda = { latitude: 38.985, longitude: -77.095 }
+
+    const changes = getLocationChanges(
+      createEmptyForm(),
+      { coordinates: bethesda, city },
+      findStateCode,
+    )
+
+    expect(changes).toEqual({ coordinates: bethesda, stateCode: "MD" })
+  })
 })

@@ -20,7 +20,7 @@ export interface CustomSiteForm {
   description: string
 }
 
-type CustomSiteFields = v.InferOutput<typeof customSiteFieldsSchema>
+export type CustomSiteFields = v.InferOutput<typeof customSiteFieldsSchema>
 export type CustomSiteErrors = FieldErrors<CustomSiteFields>
 
 export interface PickedLocation {
@@ -48,13 +48,23 @@ export function createFormFromSite(site: CustomSite): CustomSiteForm {
   return { name, style, coordinates, city, stateCode, yearText, description }
 }
 
+type FindStateCode = (coordinates: Coordinates) => StateCode | null
+
+function isInCity(coordinates: Coordinates, city: City, findStateCode: FindStateCode): boolean {
+  // The simplified outlines put a few city centers offshore or across a border.
+  const isSameState = [null, city.stateCode, findStateCode(city)].includes(
+    findStateCode(coordinates),
+  )
+  return isSameState && getDistanceMiles(city, coordinates) <= MAX_CITY_RADIUS_MILES
+}
+
 /** Returns the fields that `location` fills in. A dropped pin never overrides the user's state. */
 export function getLocationChanges(
   form: CustomSiteForm,
   { coordinates, city }: PickedLocation,
-  findStateCode: (coordinates: Coordinates) => StateCode | null,
+  findStateCode: FindStateCode,
 ): Partial<CustomSiteForm> {
-  if (city && getDistanceMiles(city, coordinates) <= MAX_CITY_RADIUS_MILES) {
+  if (city && isInCity(coordinates, city, findStateCode)) {
     return { coordinates, city: city.name, stateCode: city.stateCode }
   }
   const previousPinStateCode = form.coordinates && findStateCode(form.coordinates)

@@ -1,12 +1,11 @@
 import { deleteCustomSite, upsertCustomSite } from "@/db/custom-site-repository"
 import type { Badge } from "@/domain/badges"
 import { findById, upsertById } from "@/domain/collections"
+import type { CustomSiteFields } from "@/domain/custom-site-form"
 import type { CustomSite } from "@/domain/site"
 import { discardPhotos } from "@/files/photo-files"
 import type { ActionContext } from "@/stores/user-data/action-context"
-import { createRecordMetadata, type RecordMetadata } from "@/stores/user-data/record-metadata"
-
-type CustomSiteFields = Omit<CustomSite, keyof RecordMetadata | "isCustom" | "typicalFeatureIds">
+import { createRecordMetadata } from "@/stores/user-data/record-metadata"
 
 export interface CustomSiteActions {
   /** Creates a site, or updates the one with `siteId`. */
