@@ -14,6 +14,8 @@ it.each([
   ["springfield il", "Springfield, IL"],
   ["Springfield, Ohio", "Springfield, OH"],
   ["Washington, D.C.", "Washington, DC"],
+  ["spring green", "Spring Green, WI"],
+  ["Vista, CA", "Vista, CA"],
   ["canon city", "Cañon City, CO"],
 ])("ranks the answer to %j first", (query, expectedLabel) => {
   expect(findCityLabels(query)[0]).toBe(expectedLabel)

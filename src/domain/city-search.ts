@@ -1,5 +1,5 @@
 import type { Coordinates } from "@/domain/distance"
-import { createSearchText, splitQuery } from "@/domain/search-text"
+import { createSearchText, normalizeText, splitQuery } from "@/domain/search-text"
 import { STATE_CODES, STATE_NAMES, type StateCode } from "@/domain/us-states"
 
 const MAX_RESULT_COUNT = 30
@@ -23,8 +23,8 @@ export function createCityEntry(city: City): CityEntry {
 }
 
 /**
- * Returns the first matches in the order of `entries`. The query's first word must start a word of
- * the city's name. Each later word may also start the state's name or code.
+ * Returns the first matches in `entries`, exact names first. The query's first word must start a
+ * word of the city's name. Each later word may also start the state's name or code.
  */
 export function searchCities(entries: CityEntry[], query: string): City[] {
   const [firstPattern, ...laterPatterns] = splitQuery(query).map((word) => ` ${word}`)
@@ -44,5 +44,12 @@ export function searchCities(entries: CityEntry[], query: string): City[] {
       }
     }
   }
-  return cities
+  return moveNamedCitiesFirst(cities, query)
+}
+
+/** "Spring Green" must outrank the larger Green Cove Springs, which has the same words. */
+function moveNamedCitiesFirst(cities: City[], query: string): City[] {
+  const queryWords = `${normalizeText(query)} `
+  const namedCities = cities.filter((city) => queryWords.startsWith(`${normalizeText(city.name)} `))
+  return [...new Set([...namedCities, ...cities])]
 }
