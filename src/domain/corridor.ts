@@ -1,4 +1,9 @@
-import { type Coordinates, EARTH_RADIUS_MILES, getDistanceMiles } from "@/domain/distance"
+import {
+  type Coordinates,
+  EARTH_RADIUS_MILES,
+  getDistanceMiles,
+  RADIANS_PER_DEGREE,
+} from "@/domain/distance"
 import type { Site } from "@/domain/site"
 import {
   CORRIDOR_RADII_MILES,
@@ -73,16 +78,12 @@ function measureSites(sites: Site[], start: Coordinates, end: Coordinates): Corr
 
 /** The initial direction of the great circle, clockwise from north. */
 function getBearingRadians(from: Coordinates, to: Coordinates): number {
-  const fromLatitude = toRadians(from.latitude)
-  const toLatitude = toRadians(to.latitude)
-  const longitudeDelta = toRadians(to.longitude - from.longitude)
+  const fromLatitude = from.latitude * RADIANS_PER_DEGREE
+  const toLatitude = to.latitude * RADIANS_PER_DEGREE
+  const longitudeDelta = (to.longitude - from.longitude) * RADIANS_PER_DEGREE
   return Math.atan2(
     Math.sin(longitudeDelta) * Math.cos(toLatitude),
     Math.cos(fromLatitude) * Math.sin(toLatitude) -
       Math.sin(fromLatitude) * Math.cos(toLatitude) * Math.cos(longitudeDelta),
   )
-}
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180
 }

@@ -1,4 +1,9 @@
-import { type Coordinates, EARTH_RADIUS_MILES, getDistanceMiles } from "@/domain/distance"
+import {
+  type Coordinates,
+  getDistanceMiles,
+  MILES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from "@/domain/distance"
 
 /** A center, and the degrees that the region spans from edge to edge. */
 export interface MapRegion extends Coordinates {
@@ -13,7 +18,6 @@ export const CONTINENTAL_US_REGION: MapRegion = {
   longitudeDelta: 62,
 }
 
-const MILES_PER_LATITUDE_DEGREE = (EARTH_RADIUS_MILES * Math.PI) / 180
 const NEARBY_SITE_COUNT = 5
 const NEARBY_MARGIN_FACTOR = 1.4
 const MIN_RADIUS_MILES = 2
@@ -21,12 +25,12 @@ const MAX_RADIUS_MILES = 600
 
 /** The length of a degree of longitude at `latitude`, as a fraction of a degree of latitude. */
 export function getLongitudeScale(latitude: number): number {
-  return Math.cos((latitude * Math.PI) / 180)
+  return Math.cos(latitude * RADIANS_PER_DEGREE)
 }
 
 function getRegionAround(center: Coordinates, radiusMiles: number): MapRegion {
   const { latitude, longitude } = center
-  const latitudeDelta = (2 * radiusMiles) / MILES_PER_LATITUDE_DEGREE
+  const latitudeDelta = (2 * radiusMiles) / MILES_PER_DEGREE
   const longitudeDelta = latitudeDelta / getLongitudeScale(latitude)
   return { latitude, longitude, latitudeDelta, longitudeDelta: Math.min(longitudeDelta, 180) }
 }

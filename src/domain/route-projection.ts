@@ -7,9 +7,8 @@ import {
 } from "d3-geo"
 import type { MultiPoint } from "geojson"
 
-import { type Coordinates, EARTH_RADIUS_MILES } from "@/domain/distance"
+import { type Coordinates, EARTH_RADIUS_MILES, MILES_PER_DEGREE } from "@/domain/distance"
 
-const MILES_PER_DEGREE = (EARTH_RADIUS_MILES * Math.PI) / 180
 const CIRCLE_STEP_DEGREES = 45
 /** Keeps the edges that clipping adds to an outline out of view. */
 const CLIP_MARGIN = 2
