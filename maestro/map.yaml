@@ -1,4 +1,4 @@
-# Not yet run on a device. An Android build needs a Maps key.
+# Not yet run on a device. iOS only, because Android markers have no label.
 appId: app.clerestory.guide
 ---
 # Silverton, Oregon, where the Gordon House has no neighboring pin.
