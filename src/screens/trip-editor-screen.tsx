@@ -1,5 +1,5 @@
 import { StackActions } from "@react-navigation/native"
-import { type ReactElement, useDeferredValue, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { useStore } from "zustand"
 
 import { CorridorList } from "@/components/trips/corridor-list"
@@ -13,6 +13,7 @@ import type { Corridor } from "@/domain/corridor"
 import { getTripName } from "@/domain/trip-name"
 import { useAsyncAction } from "@/hooks/use-async-action"
 import { useCorridor } from "@/hooks/use-corridor"
+import { usePostCommitValue } from "@/hooks/use-post-commit-value"
 import { useUserData } from "@/hooks/use-stores"
 import { useToasts } from "@/hooks/use-toasts"
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard"
@@ -26,7 +27,7 @@ export function TripEditorScreen({ route }: RootScreenProps<"TripEditor">): Reac
   const [editor] = useState(() => createTripEditorStore(savedTrip))
   const corridor = useCorridor(editor)
   // Drawing the map and the rows takes longer than a frame, so the controls update first.
-  const deferredCorridor = useDeferredValue(corridor)
+  const deferredCorridor = usePostCommitValue(corridor)
   const hasChanges = useStore(editor, (state) => state.hasChanges)
   const guard = useUnsavedChangesGuard(hasChanges)
   const { isRunning: isSaving, runAction } = useAsyncAction()

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { ScrollView, View } from "react-native"
 
 import { JournalList } from "@/components/journal/journal-list"
@@ -8,10 +8,11 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { SearchField } from "@/components/ui/search-field"
 import type { JournalEntry } from "@/domain/journal"
 import { useJournalEntries, useJournalSearch } from "@/hooks/use-journal"
+import { usePostCommitValue } from "@/hooks/use-post-commit-value"
 
 function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactElement {
   const [query, setQuery] = useState("")
-  const deferredQuery = useDeferredValue(query)
+  const deferredQuery = usePostCommitValue(query)
   const matchingEntries = useJournalSearch(entries, deferredQuery)
 
   return (

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { Keyboard, View } from "react-native"
 
 import { LocationResults } from "@/components/site-editor/location-results"
@@ -9,6 +9,7 @@ import { formatCoordinates } from "@/domain/coordinate-text"
 import type { PickedLocation } from "@/domain/custom-site-form"
 import type { Coordinates } from "@/domain/distance"
 import { useCityPreload } from "@/hooks/use-city-search"
+import { usePostCommitValue } from "@/hooks/use-post-commit-value"
 import { useServices } from "@/hooks/use-services"
 import { announceMessage } from "@/lib/accessibility"
 
@@ -27,7 +28,7 @@ export function LocationPicker({
   const [location, setLocation] = useState<PickedLocation | null>(
     initialCoordinates && { coordinates: initialCoordinates },
   )
-  const deferredQuery = useDeferredValue(query.trim())
+  const deferredQuery = usePostCommitValue(query.trim())
   useCityPreload()
 
   function movePin(newLocation: PickedLocation): void {

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { type ReactElement, useDeferredValue, useEffect, useRef } from "react"
+import { type ReactElement, useEffect, useRef } from "react"
 
 import { SiteRow } from "@/components/sites/site-row"
 import { SectionHeader } from "@/components/ui/section-header"
@@ -9,6 +9,7 @@ import { groupBy } from "@/domain/collections"
 import type { SiteEntry } from "@/domain/site-index"
 import { formatCount } from "@/domain/text"
 import { STATE_NAMES, type StateCode } from "@/domain/us-states"
+import { usePostCommitValue } from "@/hooks/use-post-commit-value"
 import { useBookmarkedSiteIds, useVisitedSiteIds } from "@/hooks/use-sites"
 
 interface StateHeading {
@@ -39,8 +40,8 @@ export function SiteList({
   scrollResetKey,
 }: SiteListProps): ReactElement {
   // Both change only while another screen covers this list.
-  const visitedSiteIds = useDeferredValue(useVisitedSiteIds())
-  const bookmarkedSiteIds = useDeferredValue(useBookmarkedSiteIds())
+  const visitedSiteIds = usePostCommitValue(useVisitedSiteIds())
+  const bookmarkedSiteIds = usePostCommitValue(useBookmarkedSiteIds())
   const listRef = useRef<FlashListRef<SiteListItem>>(null)
 
   useScrollToTop(listRef)

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
-import { type ReactElement, useDeferredValue } from "react"
+import type { ReactElement } from "react"
 import { useStore } from "zustand"
 
 import { CorridorControls } from "@/components/trips/corridor-controls"
@@ -10,6 +10,7 @@ import { EmptyCorridor } from "@/components/trips/empty-corridor"
 import { Separator } from "@/components/ui/separator"
 import { type Corridor, type CorridorEntry, getNearestEntry } from "@/domain/corridor"
 import { useCorridorSearch } from "@/hooks/use-corridor"
+import { usePostCommitValue } from "@/hooks/use-post-commit-value"
 import { useBookmarkedSiteIds, useVisitedSiteIds } from "@/hooks/use-sites"
 import type { TripEditorStore } from "@/stores/trip-editor-store"
 
@@ -23,7 +24,7 @@ interface CorridorListProps {
 /** The corridor's controls, the stops that it no longer contains, and then the sites in it. */
 export function CorridorList({ editor, corridor }: CorridorListProps): ReactElement {
   const { insideEntries, outsideEntries } = useCorridorSearch(corridor)
-  const retainedSiteIds = useDeferredValue(useStore(editor, (state) => state.retainedSiteIds))
+  const retainedSiteIds = usePostCommitValue(useStore(editor, (state) => state.retainedSiteIds))
   const visitedSiteIds = useVisitedSiteIds()
   const bookmarkedSiteIds = useBookmarkedSiteIds()
 

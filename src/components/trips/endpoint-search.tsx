@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { View } from "react-native"
 
 import { EndpointResults } from "@/components/trips/endpoint-results"
 import { SearchField } from "@/components/ui/search-field"
 import type { TripEndpoint } from "@/domain/trip"
+import { usePostCommitValue } from "@/hooks/use-post-commit-value"
 
 interface EndpointSearchProps {
   onSelect: (endpoint: TripEndpoint) => void
@@ -13,7 +14,7 @@ interface EndpointSearchProps {
 
 export function EndpointSearch({ onSelect, children }: EndpointSearchProps): ReactElement {
   const [query, setQuery] = useState("")
-  const deferredQuery = useDeferredValue(query.trim())
+  const deferredQuery = usePostCommitValue(query.trim())
 
   return (
     <>
