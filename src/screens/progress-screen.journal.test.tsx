@@ -105,3 +105,13 @@ describe("search", () => {
     expect(screen.getByText("No visits match")).toBeOnTheScreen()
   })
 })
+
+it("keeps the query after a look at the collection", async () => {
+  const { user } = await renderJournal()
+  await user.paste(screen.getByLabelText("Search journal"), "sun")
+
+  await user.press(screen.getByRole("radio", { name: "Collection" }))
+  await user.press(screen.getByRole("radio", { name: "Journal" }))
+
+  expect(screen.getByLabelText("Search journal")).toHaveDisplayValue("sun")
+})

@@ -19,6 +19,7 @@ const SEGMENTS: { value: Segment; label: string }[] = [
 export function ProgressScreen(): ReactElement {
   const navigation = useNavigation()
   const [segment, setSegment] = useState<Segment>("collection")
+  const [query, setQuery] = useState("")
 
   return (
     <Screen
@@ -34,7 +35,11 @@ export function ProgressScreen(): ReactElement {
       <View className="px-4 pb-2">
         <SegmentedControl label="View" options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
-      {segment === "collection" ? <Collection /> : <Journal />}
+      {segment === "collection" ? (
+        <Collection />
+      ) : (
+        <Journal query={query} onQueryChange={setQuery} />
+      )}
     </Screen>
   )
 }

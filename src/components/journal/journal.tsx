@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { ScrollView, View } from "react-native"
 
 import { JournalList } from "@/components/journal/journal-list"
@@ -10,8 +10,16 @@ import type { JournalEntry } from "@/domain/journal"
 import { useJournalEntries, useJournalSearch } from "@/hooks/use-journal"
 import { usePostCommitValue } from "@/hooks/use-post-commit-value"
 
-function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactElement {
-  const [query, setQuery] = useState("")
+interface JournalProps {
+  query: string
+  onQueryChange: (query: string) => void
+}
+
+function SearchableJournal({
+  entries,
+  query,
+  onQueryChange,
+}: JournalProps & { entries: JournalEntry[] }): ReactElement {
   const deferredQuery = usePostCommitValue(query)
   const matchingEntries = useJournalSearch(entries, deferredQuery)
 
@@ -22,7 +30,7 @@ function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactEleme
           label="Search journal"
           placeholder="Notes or site name"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={onQueryChange}
         />
       </View>
       {matchingEntries.length > 0 ? (
@@ -34,7 +42,7 @@ function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactEleme
             title="No visits match"
             message="Try a site or a word from your notes."
           >
-            <Button label="Show all visits" onPress={() => setQuery("")} />
+            <Button label="Show all visits" onPress={() => onQueryChange("")} />
           </EmptyState>
         </ScrollView>
       )}
@@ -42,11 +50,11 @@ function SearchableJournal({ entries }: { entries: JournalEntry[] }): ReactEleme
   )
 }
 
-export function Journal(): ReactElement {
+export function Journal(props: JournalProps): ReactElement {
   const entries = useJournalEntries()
 
   if (entries.length > 0) {
-    return <SearchableJournal entries={entries} />
+    return <SearchableJournal entries={entries} {...props} />
   }
   return (
     <ScrollView contentContainerClassName="grow">
