@@ -46,7 +46,7 @@ export function useToasts(): Toasts {
 
   function showPermissionError(title: string, message: string): void {
     haptics.playError()
-    const action = { label: "Settings", onPress: () => void openSystemSettings() }
+    const action = { label: "Open Settings", onPress: () => void openSystemSettings() }
     showToast({ kind: "error", title, message, action })
   }
 

@@ -40,7 +40,7 @@ it("offers Settings when camera access is denied", async () => {
   services.photoPicker.takePhoto.mockResolvedValue({ status: "denied" })
   await pressButton(user, "Camera")
 
-  await pressButton(user, "Settings")
+  await pressButton(user, "Open Settings")
 
   expect(services.openSystemSettings).toHaveBeenCalled()
 })

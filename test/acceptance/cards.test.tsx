@@ -20,7 +20,7 @@ describe("acceptance check 10: Save to Photos with permission denied", () => {
   it("offers the system settings", async () => {
     const { user, services } = await saveCardWithoutPermission()
 
-    await pressButton(user, "Settings")
+    await pressButton(user, "Open Settings")
 
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1)
   })
