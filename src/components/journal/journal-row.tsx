@@ -19,7 +19,7 @@ function VisitCover({ visit, site }: JournalEntry): ReactElement {
   const [coverPhoto] = visit.photos
 
   return (
-    <View className="size-24 overflow-hidden rounded-lg bg-muted">
+    <View className="size-20 overflow-hidden rounded-lg bg-muted">
       {coverPhoto ? (
         <PhotoImage photo={coverPhoto} className="size-full" />
       ) : (

@@ -57,7 +57,7 @@ export function ExportReadyStep({ store, backup }: ExportReadyStepProps): ReactE
               label="Save to folder"
               icon={FolderDown}
               variant="secondary"
-              className="grow"
+              className="grow px-2"
               isBusy={saveAction.isRunning}
               onPress={() => saveAction.runAction("Backup not saved", saveBackup)}
             />
@@ -65,7 +65,7 @@ export function ExportReadyStep({ store, backup }: ExportReadyStepProps): ReactE
           <Button
             label={Platform.OS === "ios" ? "Save or share" : "Share"}
             icon={Share}
-            className="grow"
+            className="grow px-2"
             isBusy={shareAction.isRunning}
             onPress={() => shareAction.runAction("Couldn’t share the backup", shareBackup)}
           />

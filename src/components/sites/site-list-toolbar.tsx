@@ -43,7 +43,7 @@ export function SiteListToolbar({
   const setStatusFilter = useFilters((state) => state.setStatusFilter)
 
   return (
-    <View className="flex-row flex-wrap items-center px-2">
+    <View className="flex-row flex-wrap items-center justify-end px-2">
       <View className="grow px-2">
         <LiveText variant="secondary">{formatCount(siteCount, "site")}</LiveText>
       </View>

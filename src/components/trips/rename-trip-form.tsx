@@ -46,6 +46,7 @@ export function RenameTripForm({ trip, onRenamed }: RenameTripFormProps): ReactE
       contentContainerClassName="gap-4 px-4 pt-1 pb-4"
     >
       <TextField
+        className="bg-muted"
         autoFocus
         selectTextOnFocus
         label="Trip name"

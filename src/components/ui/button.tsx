@@ -8,17 +8,20 @@ import { Text } from "@/components/ui/text"
 import { mergeClasses } from "@/lib/class-names"
 import { type ThemeColor, useThemeColor } from "@/lib/theme"
 
-const getButtonClasses = cva("min-h-12 flex-row items-center justify-center gap-2 rounded-full", {
-  variants: {
-    variant: {
-      primary: "bg-primary",
-      secondary: "bg-muted",
-      ghost: "bg-transparent",
-      destructive: "bg-destructive",
+const getButtonClasses = cva(
+  "min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-full",
+  {
+    variants: {
+      variant: {
+        primary: "bg-primary",
+        secondary: "bg-muted",
+        ghost: "bg-transparent",
+        destructive: "bg-destructive",
+      },
+      size: { regular: "px-5 py-3.5", compact: "px-4 py-2" },
     },
-    size: { regular: "px-5 py-3.5", compact: "px-4 py-2" },
   },
-})
+)
 
 const CONTENT_COLORS = {
   primary: "primary-foreground",

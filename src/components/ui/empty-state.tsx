@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { STATE_IMAGES } from "@/assets/images/states"
 import { Image } from "@/components/ui/image"
 import { Text } from "@/components/ui/text"
+import { mergeClasses } from "@/lib/class-names"
+
+/** On a shorter screen the drawing shrinks, which keeps the next action in view. */
+const MIN_REGULAR_HEIGHT = 640
 
 interface EmptyStateProps {
   drawing: keyof typeof STATE_IMAGES
@@ -15,9 +19,12 @@ interface EmptyStateProps {
 
 /** An empty, error or result state. Put it in a scroll view or a list, as it can overflow. */
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT
   return (
-    <View className="grow items-center justify-center px-6 py-8">
-      <Image source={STATE_IMAGES[drawing]} className="size-32" />
+    <View
+      className={mergeClasses("grow items-center justify-center px-6 py-8", isCompact && "py-2")}
+    >
+      <Image source={STATE_IMAGES[drawing]} className={isCompact ? "size-20" : "size-32"} />
       <Text role="heading" variant="heading" className="mt-4 text-center">
         {title}
       </Text>

@@ -55,7 +55,7 @@ export function HeroScreen({
           <BackButton variant={buttonVariant} />
           <View className="flex-1">
             {isHeaderOpaque && (
-              <Text variant="title" numberOfLines={1} className="text-center">
+              <Text variant="heading" numberOfLines={1} className="text-center">
                 {title}
               </Text>
             )}

@@ -45,7 +45,7 @@ export function SegmentedControl<Value>({
           >
             <View
               className={mergeClasses(
-                "min-h-10 grow justify-center rounded-full px-5 py-2",
+                "min-h-10 grow justify-center rounded-full px-4 py-2",
                 isSelected && "bg-primary",
               )}
             >

@@ -36,7 +36,7 @@ function ToastCard({ props: content, isVisible }: ToastConfigParams<ToastContent
   // A dismissed toast stays mounted above the screen, where a screen reader would still find it.
   return (
     <View aria-hidden={!isVisible} className="max-w-full px-4">
-      <View className="flex-row items-center gap-3 rounded-2xl border border-border bg-elevated px-4 py-3 shadow-lg">
+      <View className="flex-row items-center gap-3 rounded-2xl border border-border bg-elevated px-4 py-3 shadow-lg dark:bg-muted">
         <ToastGraphic {...content} />
         <View className="shrink">
           <View accessible role="alert">
