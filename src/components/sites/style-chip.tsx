@@ -14,8 +14,6 @@ interface StyleChipProps {
 }
 
 export function StyleChip({ style, ...chipProps }: StyleChipProps): ReactElement {
-  const shape = (
-    <StyleShape style={style} color={chipProps.isSelected ? "primary-foreground" : style} />
-  )
+  const shape = <StyleShape style={style} isInverted={chipProps.isSelected} />
   return <Chip label={STYLES[style].title} leading={shape} {...chipProps} />
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { Path, Svg } from "react-native-svg"
 
 import type { SiteStyle } from "@/domain/site"
-import { type ThemeColor, useThemeColor } from "@/lib/theme"
+import { useThemeColor } from "@/lib/theme"
 
 const SHAPE_PATHS: Record<SiteStyle, string> = {
   prairie: "M0.5 0.5h9v9h-9z",
@@ -13,16 +13,18 @@ const SHAPE_PATHS: Record<SiteStyle, string> = {
 interface StyleShapeProps {
   style: SiteStyle
   size?: number
-  /** Defaults to the style's own color. */
-  color?: ThemeColor
+  /** For a shape on the primary color. */
+  isInverted?: boolean
 }
 
 /** A style's square, triangle or circle, so that color is never the only cue. */
-export function StyleShape({ style, size = 10, color }: StyleShapeProps): ReactElement {
-  const fill = useThemeColor(color ?? style)
+export function StyleShape({ style, size = 10, isInverted }: StyleShapeProps): ReactElement {
+  // Both are read, because changing the token forces a second, synchronous render.
+  const styleColor = useThemeColor(style)
+  const invertedColor = useThemeColor("primary-foreground")
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 10 10" style={{ flexShrink: 0 }}>
-      <Path d={SHAPE_PATHS[style]} fill={fill} />
+      <Path d={SHAPE_PATHS[style]} fill={isInverted ? invertedColor : styleColor} />
     </Svg>
   )
 }
