@@ -24,9 +24,7 @@ export function StepLayout({
   return (
     <>
       <ScrollView tabIndex={0} contentContainerClassName="grow justify-center pb-6">
-        <View className="-mt-4 -mb-6">
-          <EmptyState drawing={drawing} title={title} message={message} />
-        </View>
+        <EmptyState drawing={drawing} title={title} message={message} className="grow-0 py-2" />
         <View className="gap-3">{children}</View>
       </ScrollView>
       {footer !== undefined && <ActionBar>{footer}</ActionBar>}

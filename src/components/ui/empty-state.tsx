@@ -15,14 +15,25 @@ interface EmptyStateProps {
   message: string
   /** The buttons for the next action. */
   children?: ReactNode
+  className?: string
 }
 
 /** An empty, error or result state. Put it in a scroll view or a list, as it can overflow. */
-export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  drawing,
+  title,
+  message,
+  children,
+  className,
+}: EmptyStateProps): ReactElement {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT
   return (
     <View
-      className={mergeClasses("grow items-center justify-center px-6 py-8", isCompact && "py-2")}
+      className={mergeClasses(
+        "grow items-center justify-center px-6 py-8",
+        isCompact && "py-2",
+        className,
+      )}
     >
       <Image source={STATE_IMAGES[drawing]} className={isCompact ? "size-20" : "size-32"} />
       <Text role="heading" variant="heading" className="mt-4 text-center">
