@@ -25,9 +25,8 @@ export function TripEditorScreen({ route }: RootScreenProps<"TripEditor">): Reac
   const savedTrip = useUserData((state) => findById(state.trips, tripId))
   const saveTrip = useUserData((state) => state.saveTrip)
   const [editor] = useState(() => createTripEditorStore(savedTrip))
-  const corridor = useCorridor(editor)
   // Drawing the map and the rows takes longer than a frame, so the controls update first.
-  const deferredCorridor = usePostCommitValue(corridor)
+  const corridor = usePostCommitValue(useCorridor(editor))
   const hasChanges = useStore(editor, (state) => state.hasChanges)
   const guard = useUnsavedChangesGuard(hasChanges)
   const { isRunning: isSaving, runAction } = useAsyncAction()
@@ -50,7 +49,7 @@ export function TripEditorScreen({ route }: RootScreenProps<"TripEditor">): Reac
     >
       {corridor ? (
         <>
-          <CorridorList editor={editor} corridor={deferredCorridor ?? corridor} />
+          <CorridorList editor={editor} corridor={corridor} />
           <SaveTripBar
             editor={editor}
             isBusy={isSaving || guard.isLeaving}
