@@ -20,8 +20,8 @@ function SearchableJournal({
   query,
   onQueryChange,
 }: JournalProps & { entries: JournalEntry[] }): ReactElement {
-  const deferredQuery = usePostCommitValue(query)
-  const matchingEntries = useJournalSearch(entries, deferredQuery)
+  const committedQuery = usePostCommitValue(query)
+  const matchingEntries = useJournalSearch(entries, committedQuery)
 
   return (
     <>
@@ -34,7 +34,7 @@ function SearchableJournal({
         />
       </View>
       {matchingEntries.length > 0 ? (
-        <JournalList entries={matchingEntries} query={deferredQuery} />
+        <JournalList entries={matchingEntries} query={committedQuery} />
       ) : (
         <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
           <EmptyState

@@ -28,7 +28,7 @@ export function LocationPicker({
   const [location, setLocation] = useState<PickedLocation | null>(
     initialCoordinates && { coordinates: initialCoordinates },
   )
-  const deferredQuery = usePostCommitValue(query.trim())
+  const committedQuery = usePostCommitValue(query.trim())
   useCityPreload()
 
   function movePin(newLocation: PickedLocation): void {
@@ -49,7 +49,7 @@ export function LocationPicker({
           onChangeText={setQuery}
         />
       </View>
-      {deferredQuery === "" ? (
+      {committedQuery === "" ? (
         <>
           <PickerMap
             coordinates={location?.coordinates ?? null}
@@ -63,7 +63,7 @@ export function LocationPicker({
           />
         </>
       ) : (
-        <LocationResults query={deferredQuery} onSelect={movePin} />
+        <LocationResults query={committedQuery} onSelect={movePin} />
       )}
     </>
   )

@@ -14,7 +14,7 @@ interface EndpointSearchProps {
 
 export function EndpointSearch({ onSelect, children }: EndpointSearchProps): ReactElement {
   const [query, setQuery] = useState("")
-  const deferredQuery = usePostCommitValue(query.trim())
+  const committedQuery = usePostCommitValue(query.trim())
 
   return (
     <>
@@ -27,7 +27,7 @@ export function EndpointSearch({ onSelect, children }: EndpointSearchProps): Rea
           onChangeText={setQuery}
         />
       </View>
-      <EndpointResults query={deferredQuery} onSelect={onSelect} onClearQuery={() => setQuery("")}>
+      <EndpointResults query={committedQuery} onSelect={onSelect} onClearQuery={() => setQuery("")}>
         {children}
       </EndpointResults>
     </>
